@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const publishingSlice = createSlice({ name: 'publishing', initialState: {}, reducers: {} })
