@@ -1,5 +1,69 @@
 import { createSlice } from '@reduxjs/toolkit'
 
-export const recordingSlice = createSlice({ name: 'recording', initialState: { sessionId: null }, reducers: {} })
+export const recordingSlice = createSlice({
+  name: 'recording',
+  initialState: {
+    input: {
+      /** 'closed' | 'searching' | 'open' | 'unavailable' (a device is attached, but the system withholds its audio) */
+      status: 'closed',
+      /** null until read, then 'granted' | 'denied' | 'undetermined' */
+      permission: null,
+      device: null,
+      firstChannel: 0,
+      /** 'none' | 'low' | 'good' | 'clipping' */
+      signal: 'none'
+    },
+    /** Recording time that fits in the free space; null until measured. */
+    remainingMs: null,
+    /** 'none' | 'recording' | 'recorded' | 'silent' */
+    testStatus: 'none',
+    /** 'play-track' | 'close-faders' | 'measuring' | 'passed' | 'failed' */
+    routingStep: 'play-track',
+    sessionId: null,
+    /** Names of the current problems, most serious first. */
+    alerts: [],
+    isShakeAvailable: true,
+    /** The Session that ended last, until the user has seen how it ended. */
+    endedSessionId: null
+  },
+  reducers: {
+    inputChanged (state, { payload }) {
+      Object.assign(state.input, payload)
+    },
+    spaceMeasured (state, { payload }) {
+      state.remainingMs = payload
+    },
+    testStatusChanged (state, { payload }) {
+      state.testStatus = payload
+    },
+    routingStepChanged (state, { payload }) {
+      state.routingStep = payload
+    },
+    recordingStarted: (state, { payload: sessionId }) => ({ ...state, sessionId, endedSessionId: null, isShakeAvailable: true }),
+    alertsChanged (state, { payload }) {
+      state.alerts = payload
+    },
+    motionSensorFailed (state) {
+      state.isShakeAvailable = false
+    },
+    recordingEnded: state => ({ ...state, sessionId: null, alerts: [], endedSessionId: state.sessionId }),
+    endingAcknowledged (state) {
+      state.endedSessionId = null
+    }
+  }
+})
+
+export const {
+  inputChanged, spaceMeasured, testStatusChanged, routingStepChanged,
+  recordingStarted, alertsChanged, motionSensorFailed, recordingEnded, endingAcknowledged
+} = recordingSlice.actions
 
 export const selectIsRecording = state => state.recording.sessionId !== null
+export const selectRecordingSession = state => state.library.sessions[state.recording.sessionId]
+export const selectEndedSession = state => state.library.sessions[state.recording.endedSessionId]
+export const selectInput = state => state.recording.input
+export const selectRemainingMs = state => state.recording.remainingMs
+export const selectTestStatus = state => state.recording.testStatus
+export const selectRoutingStep = state => state.recording.routingStep
+export const selectAlerts = state => state.recording.alerts
+export const selectIsShakeAvailable = state => state.recording.isShakeAvailable
