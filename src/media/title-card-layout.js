@@ -12,6 +12,11 @@ const LINE_HEIGHT_EM = 1.25
 const COLUMN_WIDTH_EM = 7 / 11
 const FIRST_WIDE_CODE_POINT = 0x2600
 
+export function getTitleCardSize (isVertical) {
+  const { width, height } = isVertical ? PORTRAIT : LANDSCAPE
+  return { width, height }
+}
+
 /**
  * Where the title card's text and waveform go, in pixels. `picture` is the transparent band above the waveform,
  * and `color` names a role of the dark theme.

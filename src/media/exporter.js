@@ -1,0 +1,88 @@
+import { getParentDirectory } from '#app/files/media-store.js'
+import { findAssetRecord, isSameAsset } from '#app/library/assets.js'
+import { getSessionDirectory } from '#app/library/session-record.js'
+import { exportedFileChanged, selectExportedFile } from '#app/store/media-slice.js'
+import { createAssetEncoder } from './asset-encoder.js'
+import { EXPORT_FORMATS } from './export-formats.js'
+import { getExportFileName } from './export-metadata.js'
+
+export const EXPORT_TASK = 'export'
+
+/** Files for the share sheet, for publishing and for video Clips. */
+export function createExporter ({ transcoder, titleRenderer, shareSheet, mediaStore, temporaryFiles, library, assetAudio, tasks, notices, store }) {
+  const { planExport, exportAsset } = createAssetEncoder({ transcoder, titleRenderer, mediaStore, temporaryFiles, library, assetAudio, notices })
+  const getExportedFile = () => selectExportedFile(store.getState())
+  // The records that the exported file was made from. Any change to them could change its title, chapters or sync.
+  let exportedSessions = null
+
+  async function discardExportedFile () {
+    const exportedFile = getExportedFile()
+    if (!exportedFile) return
+    store.dispatch(exportedFileChanged(null))
+    await Promise.allSettled([mediaStore.remove(getParentDirectory(exportedFile.path))])
+  }
+
+  // The file outlives the share sheet, because Android's receivers read it later. The next export or launch removes it.
+  async function createExportedFile ({ asset, format, signal, onProgress }) {
+    await discardExportedFile()
+    const sessions = library.getSessionsById()
+    const fileName = getExportFileName({ sessions, asset, format })
+    const directory = await temporaryFiles.createDirectory()
+    try {
+      const path = `${directory}/${fileName}`
+      await exportAsset({ asset, format, outputPath: path, signal, onProgress })
+      const { sizeBytes } = await mediaStore.get(path)
+      await discardExportedFile()
+      exportedSessions = sessions
+      store.dispatch(exportedFileChanged({ asset, format, path, sizeBytes }))
+      return path
+    } catch (error) {
+      await Promise.allSettled([mediaStore.remove(directory)])
+      throw error
+    }
+  }
+
+  function findReusablePath ({ asset, format }) {
+    const exportedFile = getExportedFile()
+    const isCurrent = isSameAsset(exportedFile?.asset, asset) && exportedFile.format === format && exportedSessions === library.getSessionsById()
+    return isCurrent ? exportedFile.path : null
+  }
+
+  /** Exports as a task, unless the same file is ready, and then opens the share sheet or the Files picker. */
+  async function shareAsset ({ asset, format, saveToFiles = false }) {
+    const path = findReusablePath({ asset, format }) ?? await tasks.run({
+      kind: EXPORT_TASK,
+      sessionId: asset.sessionId,
+      label: `Exporting ${EXPORT_FORMATS[format].label}`,
+      operation: options => createExportedFile({ asset, format, ...options })
+    })
+    await shareSheet.shareFile({ path, mimeType: EXPORT_FORMATS[format].mimeType, saveToFiles })
+  }
+
+  /** Stores the video of a Clip with its Session, and resolves to the Clip's `path`. */
+  async function renderVideoClip ({ sessionId, id }, { signal, onProgress } = {}) {
+    const asset = { sessionId, kind: 'clip', id }
+    return temporaryFiles.runInDirectory(async directory => {
+      const temporaryPath = `${directory}/clip.mp4`
+      await exportAsset({ asset, format: 'video', outputPath: temporaryPath, signal, onProgress })
+      const path = `${getSessionDirectory(library.getSession(sessionId))}/clip-${id}.mp4`
+      // The record comes first, so that a kill leaves no unreferenced file.
+      await library.updateSession(sessionId, session => { findAssetRecord(session, asset).path = path })
+      await mediaStore.move(temporaryPath, path)
+      return path
+    })
+  }
+
+  library.addDeleteHook({
+    release: session => getExportedFile()?.asset.sessionId === session.id ? discardExportedFile() : undefined
+  })
+
+  return {
+    planExport,
+    estimateSizeBytes: async request => (await planExport(request)).sizeBytes,
+    exportAsset,
+    shareAsset,
+    renderVideoClip,
+    dispose: discardExportedFile
+  }
+}
