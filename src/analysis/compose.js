@@ -1,0 +1,5 @@
+import { createAnalyses } from './analyses.js'
+
+export function composeAnalysis ({ mediaStore, library }) {
+  return { analyses: createAnalyses({ mediaStore, library }) }
+}
