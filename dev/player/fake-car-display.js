@@ -1,21 +1,18 @@
-import { createEmitter } from '#app/common/emitter.js'
 import { createObservable } from '#app/common/observable.js'
+import { createFakeNowPlaying } from './fake-now-playing.js'
 
-/** A CarDisplay that records its browse list and its last message. */
+/** A CarDisplay that records what the car would show. */
 export function createFakeCarDisplay () {
-  const selections = createEmitter()
-  const browseList = createObservable({ emptyText: '', sessions: [] })
+  const browseList = createObservable({ sessions: [] })
   const message = createObservable(null)
 
   return {
+    ...createFakeNowPlaying(),
     setBrowseList: browseList.set,
-    showNowPlaying: () => message.set(null),
     showMessage: message.set,
-    subscribe: selections.subscribe,
 
     // Controls
     browseList,
-    message,
-    selectItem: selections.emit
+    message
   }
 }

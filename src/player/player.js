@@ -3,12 +3,14 @@ import { UserError } from '#app/common/errors.js'
 import { clampNumber } from '#app/common/numbers.js'
 import { createObservable } from '#app/common/observable.js'
 import { convertFramesToMs } from '#app/audio/format.js'
+import { requireAssetRecord } from '#app/editing/asset-timeline.js'
 import { findAssetRecord } from '#app/library/assets.js'
 import { observeStore } from '#app/store/observe-store.js'
 import {
   currentTrackChanged, playbackStatusChanged, playerLoaded, playerUnloaded, selectPlayer, selectPlayerCues
 } from '#app/store/player-slice.js'
 import { selectIsRecording } from '#app/store/recording-slice.js'
+import { mapPositionMs } from './map-position.js'
 import { watchOutput } from './output-watcher.js'
 import { createResumePositions } from './resume-positions.js'
 import { findNextTrackMs, findPreviousTrackMs, findTrackIndex } from './track-navigation.js'
@@ -84,10 +86,8 @@ export function createPlayer ({ store, storage, library, notices, assetAudio, au
   }
 
   function loadAsset (asset, atMs = resumePositions.get(asset)) {
-    const record = findRecord(asset)
-    if (!record) throw new UserError('This audio has been deleted.', { code: 'asset-missing' })
+    const { durationMs } = requireAssetRecord({ sessions: library.getSessionsById(), asset })
     const { sessionId, kind, id } = asset
-    const { durationMs } = record
     assetBeforePreview = null
     // Settings can remove a rendered file during a pause, so the source is opened for each start.
     load({ state: { asset: { sessionId, kind, id }, durationMs }, atMs, openSource: () => assetAudio.openSource(asset), startMs: 0, endMs: durationMs })
@@ -101,6 +101,13 @@ export function createPlayer ({ store, storage, library, notices, assetAudio, au
     savePosition()
     loadAsset(asset, atMs)
     await resume()
+  }
+
+  /** Changes between Original, Edit and Master at the same point of the music, playing or paused as before. */
+  async function switchAsset (toAsset) {
+    const { asset: fromAsset, isPlaying } = getState()
+    loadAsset(toAsset, mapPositionMs({ sessions: library.getSessionsById(), fromAsset, toAsset, atMs: positionMs.get() }))
+    if (isPlaying) await resume()
   }
 
   async function playPreview ({ key, source, atMs = 0, endMs = Infinity }) {
@@ -176,6 +183,7 @@ export function createPlayer ({ store, storage, library, notices, assetAudio, au
     seeks,
     getResumePositionMs: resumePositions.get,
     playAsset,
+    switchAsset,
     playPreview,
     pause,
     resume,

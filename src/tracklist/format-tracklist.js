@@ -1,11 +1,11 @@
 import { formatDuration } from '#app/common/format.js'
+import { normalizeName } from './track-input.js'
 
 const MIN_CHAPTER_DURATION_MS = 10000
 const MIN_CHAPTER_COUNT = 3
-const CUE_FRAMES_PER_SECOND = 75
 
-// A line break in a name would start a new row, chapter or cue command.
-const toSingleLine = text => text.replace(/[\s\p{Cc}]+/gu, ' ').trim()
+export const CUE_FRAMES_PER_SECOND = 75
+
 const listTimedTracks = tracks => tracks.filter(track => track.atMs !== null)
 const padNumber = number => String(number).padStart(2, '0')
 const floorToSecond = atMs => atMs - atMs % 1000
@@ -17,7 +17,7 @@ export function getTrackTitle (track) {
 
 /** `Artist - Title` */
 export function formatTrackName (track) {
-  return [track.artist, getTrackTitle(track)].map(toSingleLine).filter(Boolean).join(' - ')
+  return [track.artist, getTrackTitle(track)].map(normalizeName).filter(Boolean).join(' - ')
 }
 
 const formatLine = ({ atMs, name }) => atMs === null ? name : `${formatDuration(atMs)} ${name}`
@@ -65,7 +65,7 @@ function formatCueTime (atMs) {
 }
 
 // The format has no escape for a double quote.
-const quoteCueText = text => `"${toSingleLine(text).replace(/"/g, "''")}"`
+const quoteCueText = text => `"${normalizeName(text).replace(/"/g, "''")}"`
 
 /** A standard cue sheet of the timed tracks, for the WAV file named `audioFileName`. */
 export function formatCueSheet ({ tracks, title, audioFileName }) {

@@ -1,0 +1,31 @@
+import { isUnidentifiedTitle } from './parsers/track-name.js'
+
+export const hasSameName = (first, second) => first.artist === second.artist && first.title === second.title
+
+// DJ software logs a track again when it is loaded on another deck. Two unidentified tracks are different tracks.
+const isRepeat = (entry, previousEntry) => hasSameName(entry, previousEntry) && !isUnidentifiedTitle(entry.title)
+
+/**
+ * Fits a ParsedTracklist to a recording, with every time moved by `shiftMs`. Returns one row per entry, with a `status`:
+ * 'included', 'pastEnd' (included without a time), 'outside' or 'repeat' (both left out).
+ */
+export function alignEntries ({ parsedTracklist: { entries, hasClockTimes }, shiftMs, durationMs }) {
+  const timesMs = entries.map(({ atMs }) => atMs === null ? null : atMs + shiftMs)
+  // This track was already playing when the recording started.
+  const openingIndex = timesMs.findLastIndex(atMs => atMs !== null && atMs <= 0)
+
+  function getStatus (index) {
+    const atMs = timesMs[index]
+    if (atMs !== null && atMs < 0 && index < openingIndex) return 'outside'
+    if (atMs !== null && atMs >= durationMs) return hasClockTimes ? 'outside' : 'pastEnd'
+    if (index > 0 && index !== openingIndex && isRepeat(entries[index], entries[index - 1])) return 'repeat'
+    return 'included'
+  }
+
+  return entries.map((entry, index) => {
+    const status = getStatus(index)
+    return { ...entry, atMs: status === 'included' && timesMs[index] !== null ? Math.max(0, timesMs[index]) : null, status }
+  })
+}
+
+export const isRowIncluded = ({ status }) => status === 'included' || status === 'pastEnd'

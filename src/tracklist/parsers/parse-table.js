@@ -1,0 +1,46 @@
+import { parseTime } from '../parse-time.js'
+import { parseTrackName } from './track-name.js'
+import { containsDate, countFromEarliest, parseTimeOfDay, unwrapTimesOfDay } from './wall-clock.js'
+
+// A first track that starts later than this has a time of day.
+const MAX_FIRST_OFFSET_MS = 6 * 3600e3
+
+const isAscending = timesMs => timesMs.every((atMs, index) => index === 0 || atMs >= timesMs[index - 1])
+
+function readStartTimes ({ columns, startTexts, isSerato, isRekordbox }) {
+  const offsetsMs = startTexts.map(parseTime)
+  const timesOfDayMs = startTexts.map(parseTimeOfDay)
+  const hasClockSuffix = startTexts.some((text, index) => /[a-z]/i.test(text) && offsetsMs[index] === null && timesOfDayMs[index] !== null)
+  const hasClockTimes = isSerato || hasClockSuffix || offsetsMs[0] > MAX_FIRST_OFFSET_MS
+  if (hasClockTimes) return { timesMs: countFromEarliest(unwrapTimesOfDay(timesOfDayMs)), hasClockTimes }
+
+  // In DJ software and music players, a column named Time is the length of the track.
+  const hasLengths = columns.start?.name === 'time' && (isRekordbox || !isAscending(offsetsMs.filter(atMs => atMs !== null)))
+  return { timesMs: hasLengths ? offsetsMs.map(() => null) : offsetsMs, hasClockTimes }
+}
+
+/** Reads a table from `findTable`: a rekordbox text export, a Serato history or a spreadsheet. */
+export function parseTable ({ columns, rows, preambleLines }) {
+  const isSerato = columns.title.name === 'name' && columns.start?.name === 'start time'
+  const isRekordbox = columns.title.name === 'track title'
+  const records = rows.map(cells => {
+    const readCell = column => cells[column?.index]?.trim() ?? ''
+    return { artist: readCell(columns.artist), title: readCell(columns.title), start: readCell(columns.start), cells }
+  })
+
+  // Serato's first row describes the whole set.
+  const [first] = records
+  if (columns.title.name === 'name' && first?.artist === '' && containsDate(first.start || first.title)) records.shift()
+
+  const isHeader = ({ title, artist }) => title.toLowerCase() === columns.title.name && artist.toLowerCase() === (columns.artist?.name ?? '')
+  const isTrack = record => (record.artist !== '' || record.title !== '') && record.cells.length > 1 && !isHeader(record)
+  const tracks = records.filter(isTrack)
+  const { timesMs, hasClockTimes } = readStartTimes({ columns, startTexts: tracks.map(({ start }) => start), isSerato, isRekordbox })
+
+  return {
+    formatName: (isSerato && 'Serato history') || (isRekordbox && 'rekordbox playlist') || 'Table',
+    entries: tracks.map(({ artist, title }, index) => ({ atMs: timesMs[index], ...(columns.artist ? { artist, title } : parseTrackName(title)) })),
+    skippedLines: [...preambleLines, ...records.filter(record => !isTrack(record)).map(({ cells }) => cells.join(' '))],
+    hasClockTimes
+  }
+}

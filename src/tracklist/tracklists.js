@@ -1,0 +1,73 @@
+import { createId } from '#app/common/create-id.js'
+import { UserError } from '#app/common/errors.js'
+import { hasSameName } from './align-entries.js'
+import { parseTracklistFile } from './parse-tracklist.js'
+import { MAX_TRACK_COUNT } from './track-input.js'
+import { insertTrack, replaceTrack } from './track-order.js'
+
+const createManualTrack = ({ id = createId(), atMs, artist, title }) => ({ id, atMs, artist, title, source: 'manual', confidence: null, externalId: null })
+
+// An exported list has whole seconds, so its rows differ from the originals by less than one.
+const isSameRow = (first, second) => hasSameName(first, second) && (second.atMs === null || (first.atMs !== null && Math.abs(first.atMs - second.atMs) < 1000))
+
+function assertTrackCount (tracks) {
+  if (tracks.length > MAX_TRACK_COUNT) throw new UserError(`A tracklist holds up to ${MAX_TRACK_COUNT} tracks. Delete some first.`)
+}
+
+/** Rows without a time stay directly behind the imported row that precedes them. */
+function mergeTracks (tracks, importedTracks) {
+  const existingTracks = [...tracks]
+  let previousTrack = null
+  for (const track of importedTracks) {
+    const existingTrack = existingTracks.find(other => isSameRow(other, track))
+    if (!existingTrack && track.atMs === null && previousTrack) tracks.splice(tracks.indexOf(previousTrack) + 1, 0, track)
+    else if (!existingTrack) insertTrack(tracks, track)
+    previousTrack = existingTrack ?? track
+  }
+}
+
+/** Changes the tracks of a Session. Every change can be repeated after a failed save without adding a row twice. */
+export function createTracklists ({ library, mediaStore, temporaryFiles, mediaPicker }) {
+  const updateTracks = (sessionId, changeTracks) => library.updateSession(sessionId, session => {
+    changeTracks(session.tracks)
+    assertTrackCount(session.tracks)
+  })
+
+  /** Adds the row, or changes the row that has this `id`. The values come from `readTrackInput`. */
+  function saveTrack (sessionId, { id, atMs, artist, title }) {
+    return updateTracks(sessionId, tracks => {
+      const index = tracks.findIndex(track => track.id === id)
+      const track = createManualTrack({ id, atMs, artist, title })
+      if (index === -1) insertTrack(tracks, track)
+      // A match stays a match while only its time changes.
+      else replaceTrack(tracks, index, hasSameName(tracks[index], track) ? { ...tracks[index], atMs } : track)
+    })
+  }
+
+  function deleteTracks (sessionId, trackIds) {
+    return library.updateSession(sessionId, session => {
+      session.tracks = session.tracks.filter(track => !trackIds.includes(track.id))
+    })
+  }
+
+  /** `rows` are in play order. Unless `shouldReplace`, they join the existing rows and those already there are skipped. */
+  function importTracks (sessionId, { rows, shouldReplace }) {
+    return updateTracks(sessionId, tracks => {
+      if (shouldReplace) tracks.length = 0
+      mergeTracks(tracks, rows.map(({ atMs, artist, title }) => createManualTrack({ atMs, artist, title })))
+    })
+  }
+
+  /** Resolves to a ParsedTracklist, or to null when the user picks no file. */
+  async function pickTracklistFile () {
+    const file = await mediaPicker.pickDocument()
+    if (!file) return null
+    return temporaryFiles.runInDirectory(async directory => {
+      const path = `${directory}/tracklist`
+      await mediaStore.put(file.uri, path)
+      return parseTracklistFile({ mediaStore, path })
+    })
+  }
+
+  return { saveTrack, deleteTracks, importTracks, pickTracklistFile }
+}
