@@ -8,7 +8,7 @@ const LONGEST_SOUND_STEPS = 8
 const MINOR_SCALE = [0, 2, 3, 5, 7, 8, 10]
 
 /**
- * Endless house music at 48 kHz, about -14 LUFS. `seed` is an integer that decides tempo, key, timbre and melody.
+ * Endless house music at 48 kHz, about -16 LUFS. `seed` is an integer that decides tempo, key, timbre and melody.
  * Each cycle is 24 bars of groove, then an 8-bar breakdown without kick or bass; the next cycle opens with the drop.
  * The samples depend only on the seed and the frame index, so ranges can be rendered in any order.
  */

@@ -20,6 +20,8 @@ export const recordingSlice = createSlice({
     /** 'play-track' | 'close-faders' | 'measuring' | 'passed' | 'failed' */
     routingStep: 'play-track',
     sessionId: null,
+    /** True from the end of the capture until the Session's record is final. */
+    isSaving: false,
     /** Names of the current problems, most serious first. */
     alerts: [],
     isShakeAvailable: true,
@@ -46,7 +48,8 @@ export const recordingSlice = createSlice({
     motionSensorFailed (state) {
       state.isShakeAvailable = false
     },
-    recordingEnded: state => ({ ...state, sessionId: null, alerts: [], endedSessionId: state.sessionId }),
+    captureEnded: state => ({ ...state, isSaving: true, alerts: [] }),
+    recordingEnded: state => ({ ...state, sessionId: null, isSaving: false, endedSessionId: state.sessionId }),
     endingAcknowledged (state) {
       state.endedSessionId = null
     }
@@ -55,10 +58,11 @@ export const recordingSlice = createSlice({
 
 export const {
   inputChanged, spaceMeasured, testStatusChanged, routingStepChanged,
-  recordingStarted, alertsChanged, motionSensorFailed, recordingEnded, endingAcknowledged
+  recordingStarted, alertsChanged, motionSensorFailed, captureEnded, recordingEnded, endingAcknowledged
 } = recordingSlice.actions
 
 export const selectIsRecording = state => state.recording.sessionId !== null
+export const selectIsSaving = state => state.recording.isSaving
 export const selectRecordingSession = state => state.library.sessions[state.recording.sessionId]
 export const selectEndedSession = state => state.library.sessions[state.recording.endedSessionId]
 export const selectInput = state => state.recording.input

@@ -3,8 +3,9 @@ import { SAMPLE_RATE } from '#app/audio/format.js'
 /**
  * Reads and steers the system's audio route. `nativeModule` is `NativeModules.AudioRoute`, which exists because
  * react-native-audio-api reports neither the hardware format nor, on Android, the current route.
+ * `eventEmitter` is React Native's `DeviceEventEmitter`.
  */
-export function createAudioRoute ({ nativeModule }) {
+export function createAudioRoute ({ nativeModule, eventEmitter }) {
   return {
     /** Resolves to the USB InputDevice (src/recording/audio-input.js), or to null when none is attached. */
     async getInput () {
@@ -34,7 +35,18 @@ export function createAudioRoute ({ nativeModule }) {
      * Asks for the phone's speaker; confirm the result with `getOutput`. iOS honours the request only in an active
      * session of the `playAndRecord` category, and only until the next route change. Android cannot honour it.
      */
-    forceSpeaker: () => nativeModule.forceSpeaker()
+    forceSpeaker: () => nativeModule.forceSpeaker(),
+
+    releaseSpeaker: () => nativeModule.releaseSpeaker(),
+
+    /**
+     * Android only: calls `listener({ type })` with 'routeChanged' or 'headphonesRemoved'. On iOS the audio
+     * library reports both. Returns the function that unsubscribes.
+     */
+    subscribe (listener) {
+      const subscription = eventEmitter.addListener('AudioRouteEvent', type => listener({ type }))
+      return () => subscription.remove()
+    }
   }
 }
 

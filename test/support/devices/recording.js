@@ -1,0 +1,5 @@
+import { createFakeRecordingDevices } from '#dev/recording/fake-devices.js'
+
+export function createRecordingTestDevices ({ clock }) {
+  return createFakeRecordingDevices({ clock })
+}
