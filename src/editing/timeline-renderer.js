@@ -1,9 +1,9 @@
 import { getAnalysisPath } from '#app/analysis/analysis-path.js'
 import { renderAudioFile } from '#app/analysis/render-audio-file.js'
 import { CancelledError } from '#app/common/errors.js'
+import { createSharedRuns } from '#app/common/shared-runs.js'
 import { findAssetRecord, getRenderPath } from '#app/library/assets.js'
 import { getAssetTimeline, requireAssetRecord } from './asset-timeline.js'
-import { createSharedRuns } from './shared-runs.js'
 import { openTimelineSource } from './timeline-source.js'
 
 /** Plays and renders Edits and Clips, which are both Timelines over originals. */
@@ -27,8 +27,13 @@ export function createTimelineRenderer ({ library, mediaStore, temporaryFiles })
     const audioPath = getRenderPath(library.getSession(asset.sessionId), asset)
     if (renderedPath && await mediaStore.get(renderedPath)) return renderedPath
 
+    function handleProgress (progress) {
+      if (!findRecord(asset)) throw new CancelledError()
+      onProgress(progress)
+    }
     const source = await openSource(asset)
-    const { sizeBytes } = await renderAudioFile({ mediaStore, temporaryFiles, source, audioPath, signal, onProgress })
+    const { sizeBytes } = await renderAudioFile({ mediaStore, temporaryFiles, source, audioPath, signal, onProgress: handleProgress })
+    // The record can also be deleted after the last progress report.
     if (!findRecord(asset)) {
       await removeAudioFile(audioPath)
       throw new CancelledError()
