@@ -1,4 +1,4 @@
-import { logger } from 'firebase-functions'
+import * as logger from 'firebase-functions/logger'
 import { z } from 'zod'
 
 export const SERVICE_IDS = ['videoPlatform', 'mixPlatform', 'driveA', 'driveB']

@@ -1,9 +1,8 @@
-import { getFirestore } from 'firebase-admin/firestore'
 import { HttpsError } from 'firebase-functions/https'
+import { firestore } from '../firebase.js'
 
 /** The record of one upload. Its path holds the caller's uid, so no id can reach another user's upload. */
 export function createUploadRecord ({ uid, uploadId }) {
-  const firestore = getFirestore()
   const document = firestore.doc(`users/${uid}/uploads/${uploadId}`)
 
   /** Of two concurrent calls for one id only the first succeeds, so that only one upload at the service receives bytes. */
