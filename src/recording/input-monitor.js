@@ -6,7 +6,7 @@ import { inputChanged, selectInput, selectIsRecording } from '#app/store/recordi
 import { selectSettings } from '#app/store/settings-slice.js'
 import { getFirstChannel } from './device-settings.js'
 import { openInputStream } from './input-stream.js'
-import { SILENT_LEVELS, measureLevels } from './levels.js'
+import { SILENT_LEVELS, measureChunkLevels } from './levels.js'
 import { createSignalWindow } from './signal-window.js'
 
 const POLL_INTERVAL_MS = 500
@@ -42,7 +42,7 @@ export function createInputMonitor ({ store, clock, audioInput }) {
   }
 
   function handleChunk (chunk) {
-    const chunkLevels = measureLevels(chunk.left, chunk.right)
+    const chunkLevels = measureChunkLevels(chunk.left, chunk.right)
     signalWindow.addLevels(chunkLevels, chunk.monotonicMs)
     chunks.emit({ ...chunk, levels: chunkLevels })
     levels.set(chunkLevels)
@@ -137,7 +137,7 @@ export function createInputMonitor ({ store, clock, audioInput }) {
   }
 
   return {
-    /** The latest `measureLevels` result. */
+    /** The latest `measureChunkLevels` result. */
     levels,
     /** Emits `{ left, right, levels, monotonicMs }` for audio that is confirmed to come from the USB device. */
     chunks,

@@ -2,7 +2,7 @@ import { getUserMessage } from '#app/common/errors.js'
 import { routingStepChanged, selectInput, selectRoutingStep } from '#app/store/recording-slice.js'
 import { selectSettings } from '#app/store/settings-slice.js'
 import { getDeviceSettings, updateDeviceSettings } from './device-settings.js'
-import { SIGNAL_THRESHOLD_DB, convertPowerToDb } from './levels.js'
+import { SIGNAL_THRESHOLD_DB, convertLevelToDb } from './levels.js'
 
 const MEASUREMENT_CHUNK_COUNT = 20
 // More than the difference between a drop and a breakdown, which could otherwise pass for a closed fader.
@@ -25,7 +25,7 @@ export function createRoutingCheck ({ store, settings, notices, inputMonitor }) 
 
   const restart = () => enterStep('play-track')
   const hasSignal = levels => levels.peakDb >= SIGNAL_THRESHOLD_DB
-  const getMeasuredDb = () => convertPowerToDb(measuredLevels.reduce((sum, levels) => sum + levels.power, 0) / measuredLevels.length)
+  const getMeasuredDb = () => convertLevelToDb(Math.sqrt(measuredLevels.reduce((sum, levels) => sum + levels.power, 0) / measuredLevels.length))
 
   function saveResult (hasPassed) {
     const { device, firstChannel } = selectInput(store.getState())

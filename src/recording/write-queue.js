@@ -3,7 +3,7 @@ import { concatenateBytes } from '#app/audio/pcm.js'
 
 // A kill loses the queue, so it is written often enough to keep that loss well under one second.
 const MIN_WRITE_BYTES = 0.3 * BYTES_PER_SECOND
-const MAX_WRITE_BYTES = 2 * BYTES_PER_SECOND
+const MAX_WRITE_BYTES = BYTES_PER_SECOND
 const HEADER_INTERVAL_BYTES = 10 * BYTES_PER_SECOND
 const BACKLOG_ALERT_BYTES = 3 * BYTES_PER_SECOND
 const MAX_BACKLOG_BYTES = 60 * BYTES_PER_SECOND
