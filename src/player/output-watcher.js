@@ -5,17 +5,12 @@ import { selectPlayer } from '#app/store/player-slice.js'
 export function watchOutput ({ store, audioOutput, transport, pause, resume, restart, onError }) {
   let isPausedByInterruption = false
 
-  async function handleRouteChange () {
-    // A route that cannot be read may be USB. A restart silences the output, then forces the speaker or refuses.
-    const { isUsb } = await audioOutput.getRoute().catch(() => ({ isUsb: true }))
-    if (isUsb && transport.isStreaming()) await restart()
-  }
-
   async function handleEvent (event) {
     const { isPlaying } = selectPlayer(store.getState())
     switch (event.type) {
       case 'routeChanged':
-        if (isPlaying) await handleRouteChange()
+        // A restart empties the queue, and then forces the speaker or refuses.
+        if (isPlaying && await transport.isStreamingToUsb()) await restart()
         break
       case 'headphonesRemoved':
         isPausedByInterruption = false

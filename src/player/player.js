@@ -3,7 +3,7 @@ import { UserError } from '#app/common/errors.js'
 import { clampNumber } from '#app/common/numbers.js'
 import { createObservable } from '#app/common/observable.js'
 import { convertFramesToMs } from '#app/audio/format.js'
-import { requireAssetRecord } from '#app/editing/asset-timeline.js'
+import { getAssetCues } from '#app/editing/asset-timeline.js'
 import { findAssetRecord } from '#app/library/assets.js'
 import { observeStore } from '#app/store/observe-store.js'
 import {
@@ -86,7 +86,9 @@ export function createPlayer ({ store, storage, library, notices, assetAudio, au
   }
 
   function loadAsset (asset, atMs = resumePositions.get(asset)) {
-    const { durationMs } = requireAssetRecord({ sessions: library.getSessionsById(), asset })
+    // This throws for an Edit that joins a missing Session, before a selector can meet it.
+    getAssetCues({ sessions: library.getSessionsById(), asset })
+    const { durationMs } = findRecord(asset)
     const { sessionId, kind, id } = asset
     assetBeforePreview = null
     // Settings can remove a rendered file during a pause, so the source is opened for each start.
@@ -95,19 +97,24 @@ export function createPlayer ({ store, storage, library, notices, assetAudio, au
 
   const playFromPosition = () => transport.play({ ...playable, startMs: positionMs.get() })
 
+  function playOrReplay () {
+    if (positionMs.get() >= playable.endMs) setPosition(0)
+    return playFromPosition()
+  }
+
   /** Without `atMs`, it continues where the listener stopped. */
   async function playAsset (asset, { atMs } = {}) {
     assertNotRecording()
     savePosition()
     loadAsset(asset, atMs)
-    await resume()
+    await playOrReplay()
   }
 
   /** Changes between Original, Edit and Master at the same point of the music, playing or paused as before. */
   async function switchAsset (toAsset) {
     const { asset: fromAsset, isPlaying } = getState()
     loadAsset(toAsset, mapPositionMs({ sessions: library.getSessionsById(), fromAsset, toAsset, atMs: positionMs.get() }))
-    if (isPlaying) await resume()
+    if (isPlaying) await playFromPosition()
   }
 
   async function playPreview ({ key, source, atMs = 0, endMs = Infinity }) {
@@ -120,9 +127,7 @@ export function createPlayer ({ store, storage, library, notices, assetAudio, au
 
   async function resume () {
     assertNotRecording()
-    if (!playable || getState().isPlaying) return
-    if (positionMs.get() >= playable.endMs) setPosition(0)
-    await playFromPosition()
+    if (playable && !getState().isPlaying) await playOrReplay()
   }
 
   async function pause () {

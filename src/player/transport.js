@@ -18,28 +18,30 @@ export function createTransport ({ audioOutput, onStatus, onPosition, onEnded, o
     stream = null
   }
 
-  async function startStream (request) {
-    const source = await request.openSource()
-    await runSerially(async () => {
-      if (request !== currentRequest) return
-      await audioOutput.open()
-      await avoidUsbRoute(audioOutput)
-    })
+  /** Sets `stream` once the route is known to be safe. */
+  async function openStream (request, range) {
     if (request !== currentRequest) return
-
-    const startFrame = convertMsToFrames(request.startMs)
-    const endFrame = Math.min(convertMsToFrames(request.endMs), source.frameCount)
-    if (startFrame >= endFrame) return onEnded()
+    await audioOutput.open()
+    await avoidUsbRoute(audioOutput)
+    if (request !== currentRequest) return
     stream = createPcmStream({
       audioOutput,
-      source,
-      startFrame,
-      endFrame,
+      ...range,
       onProgress: frame => onPosition(convertFramesToMs(frame)),
       onEnded,
       onError: error => onError(describeFailure(error))
     })
-    await stream.start()
+  }
+
+  async function startStream (request) {
+    const source = await request.openSource()
+    if (request !== currentRequest) return
+    const startFrame = convertMsToFrames(request.startMs)
+    const endFrame = Math.min(convertMsToFrames(request.endMs), source.frameCount)
+    if (startFrame >= endFrame) return onEnded()
+
+    await runSerially(openStream, request, { source, startFrame, endFrame })
+    if (request === currentRequest) await stream.start()
     if (request === currentRequest) onStatus('playing')
   }
 
@@ -69,7 +71,13 @@ export function createTransport ({ audioOutput, onStatus, onPosition, onEnded, o
     return runSerially(() => {})
   }
 
-  return { play, pause, isStreaming: () => stream !== null }
+  /** Waits for a start in progress, whose own check may have read the route before it changed. An unreadable route counts as USB. */
+  async function isStreamingToUsb () {
+    const { isUsb } = await runSerially(() => audioOutput.getRoute()).catch(() => ({ isUsb: true }))
+    return isUsb && stream !== null
+  }
+
+  return { play, pause, isStreamingToUsb }
 }
 
 function describeFailure (cause) {

@@ -19,7 +19,7 @@ export const playerSlice = createSlice({
   name: 'player',
   initialState,
   reducers: {
-    playerLoaded: (state, { payload }) => ({ ...initialState, ...payload }),
+    playerLoaded: (state, { payload }) => ({ ...state, asset: null, previewKey: null, trackIndex: -1, ...payload }),
     playerUnloaded: () => initialState,
     playbackStatusChanged (state, { payload: status }) {
       state.isPlaying = status !== 'paused'

@@ -2,14 +2,14 @@ import { CHANNEL_COUNT, SAMPLE_RATE } from '#app/audio/format.js'
 import { createEmitter } from '#app/common/emitter.js'
 
 const PLAYBACK_SESSION = { iosCategory: 'playback', iosMode: 'default', iosOptions: [], iosAllowHaptics: true }
-// iOS lets only this category override the output.
+// iOS lets only this category override the output. A return to `playback` ends the override.
 const SPEAKER_SESSION = { ...PLAYBACK_SESSION, iosCategory: 'playAndRecord', iosOptions: ['defaultToSpeaker'] }
 
 /**
  * The phone's AudioOutput (src/player/audio-output.js). `audioApi` is react-native-audio-api.
- * That library reports no route change on Android, so `androidOutputEvents` (a NativeEventEmitter; null on iOS) does.
+ * That library reports route changes on iOS only, and `audioRoute` reports them on Android only.
  */
-export function createAudioOutput ({ audioApi: { AudioContext, AudioManager }, audioRoute, androidOutputEvents, platform }) {
+export function createAudioOutput ({ audioApi: { AudioContext, AudioManager }, audioRoute, platform }) {
   const events = createEmitter()
   const queuedBufferIds = new Set()
   let context = null
@@ -21,7 +21,7 @@ export function createAudioOutput ({ audioApi: { AudioContext, AudioManager }, a
   AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
     events.emit({ type: reason === 'OldDeviceUnavailable' ? 'headphonesRemoved' : 'routeChanged' })
   })
-  androidOutputEvents?.addListener('audioOutputEvent', type => events.emit({ type }))
+  audioRoute.subscribe(events.emit)
 
   async function activateSession (options) {
     AudioManager.setAudioSessionOptions(options)

@@ -1,4 +1,4 @@
-import { NativeEventEmitter, NativeModules } from 'react-native'
+import { DeviceEventEmitter, NativeEventEmitter, NativeModules } from 'react-native'
 import { AudioContext, AudioManager, PlaybackNotificationManager } from 'react-native-audio-api'
 import { createAudioRoute } from '../recording/audio-route.js'
 import { createAudioOutput } from './audio-output.js'
@@ -9,8 +9,7 @@ export function createPlayerDevices ({ platform }) {
   return {
     audioOutput: createAudioOutput({
       audioApi: { AudioContext, AudioManager },
-      audioRoute: createAudioRoute({ nativeModule: NativeModules.AudioRoute }),
-      androidOutputEvents: platform === 'android' ? new NativeEventEmitter(NativeModules.AudioOutputEvents) : null,
+      audioRoute: createAudioRoute({ nativeModule: NativeModules.AudioRoute, eventEmitter: DeviceEventEmitter }),
       platform
     }),
     nowPlaying: createNowPlaying({ notificationManager: PlaybackNotificationManager }),

@@ -20,6 +20,7 @@ const normalizeColumnName = name => name.replace(/[\s_-]+/g, ' ').trim().toLower
 
 /** `{ title, artist, start }`, each `{ name, index }` or undefined. Null when `cells` is no header. */
 function findColumns (cells) {
+  if (cells.some(cell => /^\d+:\d\d/.test(cell))) return null
   const names = cells.map(normalizeColumnName)
   const findColumn = field => COLUMN_NAMES[field].map(name => ({ name, index: names.indexOf(name) })).find(({ index }) => index !== -1)
   const columns = { title: findColumn('title'), artist: findColumn('artist'), start: findColumn('start') }

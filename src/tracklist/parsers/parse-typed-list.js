@@ -72,7 +72,9 @@ export function parseTypedList (text) {
   const skippedLines = texts.filter(line => line.length > MAX_LINE_LENGTH)
   removeBareRowNumbers(lines)
   takeEndTimes(lines)
-  const isReversedList = lines.filter(line => !splitTrackName(line.name) && REVERSED_NAME_PATTERN.test(line.name)).length * 2 > lines.length
+  // One "by" can be part of a title.
+  const reversedCount = lines.filter(line => !splitTrackName(line.name) && REVERSED_NAME_PATTERN.test(line.name)).length
+  const isReversedList = reversedCount > 1 && reversedCount * 2 > lines.length
 
   const entries = []
   for (const line of lines) {
