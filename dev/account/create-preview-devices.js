@@ -1,14 +1,21 @@
 import { initializeApp } from 'firebase/app'
 import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth'
+import { USER_STORAGE_KEY } from '#app/account/user-cache.js'
 import { createFirebaseAuth } from '#app/api/firebase-auth.js'
+import { waitForDelay } from '#app/common/clock.js'
 import { createEmitter } from '#app/common/emitter.js'
+import { loadRecord } from '#app/store/stored-record.js'
 import { createFakeBilling } from './fake-billing.js'
 import { createFakeSecureStore } from './fake-secure-store.js'
 import { API_KEY, PROJECT_ID, getFunctionsUrl, getLoopbackUrl } from './project.js'
 import { requestJson } from './request-json.js'
 
+const POLL_INTERVAL_MS = 100
+const POLLS_PER_RELOAD = 120
+const MAX_RELOAD_COUNT = 5
+
 /** The real Firebase Auth and functions, on the emulators. On a phone, pass React Native's `authPersistence`. */
-export function createAccountPreviewDevices ({ deviceStorage, network, platform, ports, devServerUrl, authPersistence = browserLocalPersistence }) {
+export function createAccountPreviewDevices ({ clock, deviceStorage, network, platform, ports, devServerUrl, authPersistence = browserLocalPersistence }) {
   const firebaseAuth = initializeAuth(initializeApp({ apiKey: API_KEY, projectId: PROJECT_ID }), { persistence: authPersistence })
   connectAuthEmulator(firebaseAuth, getLoopbackUrl(ports.auth), { disableWarnings: true })
 
@@ -16,6 +23,18 @@ export function createAccountPreviewDevices ({ deviceStorage, network, platform,
   // The app reloads its User record whenever Auth reports a credential.
   const repeatedCredentials = createEmitter()
   const callDevServer = (path, body) => requestJson(`${devServerUrl}/account/${path}`, { body })
+  const loadCachedUser = async () => (await loadRecord({ storage: deviceStorage, key: USER_STORAGE_KEY }))?.user
+
+  // On a busy host the emulator's cold start can exceed the app's timeout, so the reload is repeated.
+  async function waitForCachedUser (isExpected) {
+    for (let pollCount = 1; pollCount <= POLLS_PER_RELOAD * MAX_RELOAD_COUNT; pollCount++) {
+      const user = await loadCachedUser()
+      if (user && isExpected(user)) return
+      if (pollCount % POLLS_PER_RELOAD === 0) repeatedCredentials.emit(firebaseAuth.currentUser?.uid ?? null)
+      await waitForDelay({ clock, delayMs: POLL_INTERVAL_MS })
+    }
+    throw new Error('the app did not load the User record from the getUser function')
+  }
 
   return {
     auth: {
@@ -32,10 +51,11 @@ export function createAccountPreviewDevices ({ deviceStorage, network, platform,
 
     listMessages: () => callDevServer('messages'),
 
-    /** Signs in without a code. The app opens once it has loaded the User record. */
+    /** Signs a signed-out app in without a code. */
     async signInAs (email) {
-      const { customToken } = await callDevServer('test-login', { email })
+      const { uid, customToken } = await callDevServer('test-login', { email })
       await auth.signIn(customToken)
+      await waitForCachedUser(user => user.id === uid)
     },
 
     /** Makes today `day` of the signed-in account's trial. Day 15 is the first after it. */
@@ -43,8 +63,10 @@ export function createAccountPreviewDevices ({ deviceStorage, network, platform,
       await firebaseAuth.authStateReady()
       const uid = firebaseAuth.currentUser?.uid
       if (!uid) throw new Error('setTrialDay needs a signed-in account')
+      const { trialStartedAt } = await loadCachedUser()
       await callDevServer('trial-day', { uid, day })
       repeatedCredentials.emit(uid)
+      await waitForCachedUser(user => user.trialStartedAt !== trialStartedAt)
     }
   }
 }

@@ -17,6 +17,7 @@ export function createFakeBilling ({ storage, issueReceipt, platform }) {
 
   const loadPurchase = async () => JSON.parse(await storage.getItem(STORAGE_KEY))
   const savePurchase = purchase => storage.setItem(STORAGE_KEY, JSON.stringify(purchase))
+  const saveFinishedPurchase = ({ id }) => savePurchase({ id, state: 'finished' })
   const createReceipt = ({ id }) => issueReceipt({ store: platform === 'android' ? 'play' : 'appStore', id, state: 'purchased' })
 
   function assertReachable () {
@@ -48,10 +49,11 @@ export function createFakeBilling ({ storage, issueReceipt, platform }) {
 
     restore: () => listReceipts(['unfinished', 'finished']),
     listUnfinished: () => listReceipts(['unfinished']),
-    finish: ({ id }) => savePurchase({ id, state: 'finished' }),
+    finish: saveFinishedPurchase,
     subscribe: changes.subscribe,
 
     outcome,
+    addOwnedPurchase: saveFinishedPurchase,
     forgetPurchase: () => storage.removeItem(STORAGE_KEY),
 
     async approvePendingPurchase () {

@@ -24,9 +24,11 @@ export async function startMailServer ({ ports }) {
   })
   // SMTPServer re-emits a client's dropped connection as an error, which would end the process.
   smtpServer.on('error', () => {})
-  await once(smtpServer.listen(ports.smtp, '127.0.0.1'), 'listening')
+  const server = smtpServer.listen(ports.smtp, '127.0.0.1')
+  await once(server, 'listening')
 
   return {
+    port: server.address().port,
     /** `{ id, to, subject, text, receivedAt }`, newest first. */
     listMessages: () => messages,
     stop: () => new Promise(resolve => smtpServer.close(resolve))
