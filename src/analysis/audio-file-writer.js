@@ -16,12 +16,12 @@ export function createAudioFileWriter ({ mediaStore, audioPath, analyzer = creat
 
   async function writeFrames (bytes) {
     await wavWriter.append(bytes)
-    await analysisWriter.appendBlocks(analyzer.analyzeFrames(bytes))
+    await analysisWriter.appendBlocks(await analyzer.analyzeFrames(bytes))
   }
 
   async function writeHeaders () {
     const { frameCount } = await wavWriter.finish()
-    await analysisWriter.appendBlocks(analyzer.flushFrames())
+    await analysisWriter.appendBlocks(await analyzer.flushFrames())
     return createSummary(await analysisWriter.finish(frameCount))
   }
 
