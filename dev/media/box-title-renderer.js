@@ -1,4 +1,5 @@
 import { getParentDirectory } from '#app/files/media-store.js'
+import { DARK_COLORS } from '#app/styles/colors.js'
 
 /** A TitleRenderer for Node, which has no text engine: each line of text is a box. `pictures` lists the requests. */
 export function createBoxTitleRenderer ({ transcoder, mediaStore }) {
@@ -14,5 +15,5 @@ export function createBoxTitleRenderer ({ transcoder, mediaStore }) {
     await transcoder.runCommand({ args: ['-filter_complex', graph, '-frames:v', '1', '-update', '1', mediaStore.getAbsolutePath(path)], signal })
   }
 
-  return { colors: { surface: '#130c09', waveformPeak: '#7a2f20', waveformBass: '#ff5a3a' }, renderPicture, pictures }
+  return { colors: DARK_COLORS, renderPicture, pictures }
 }

@@ -1,4 +1,5 @@
 import { SAMPLE_RATE } from '#app/audio/format.js'
+import { readChunks } from '#app/audio/read-chunks.js'
 import { createWavWriter } from '#app/audio/wav-file.js'
 import { getWavSizeBytes } from '#app/audio/wav-header.js'
 import { UserError, throwIfCancelled } from '#app/common/errors.js'
@@ -11,7 +12,6 @@ import { scaleProgress, trackOutputTime } from './progress.js'
 import { TranscoderError } from './transcoder.js'
 import { createVideoTrack } from './video-track.js'
 
-const COPY_CHUNK_FRAMES = 4 * SAMPLE_RATE
 const RENDER_SHARE = 0.2
 const VIDEO_ENCODING_END = 0.85
 
@@ -31,13 +31,18 @@ export function createAssetEncoder ({ transcoder, titleRenderer, mediaStore, tem
 
   // FFmpeg would give 24-bit audio an extensible header, which many club players refuse.
   async function writeWav ({ asset, path, signal, onProgress }) {
+    // A Master has no source but its file, and rendering that again must be cancellable.
+    if (asset.kind === 'master') await assetAudio.prepareFile(asset, { signal })
     const source = await assetAudio.openSource(asset)
     const writer = createWavWriter({ mediaStore, path })
-    for (let startFrame = 0; startFrame < source.frameCount; startFrame += COPY_CHUNK_FRAMES) {
-      throwIfCancelled(signal)
-      await writer.append(await source.readFrames(startFrame, COPY_CHUNK_FRAMES))
-      onProgress?.(writer.frameCount / source.frameCount)
-    }
+    await readChunks({
+      source,
+      signal,
+      async handleChunk (bytes, endFrame) {
+        await writer.append(bytes)
+        onProgress?.(endFrame / source.frameCount)
+      }
+    })
     await writer.finish()
   }
 

@@ -5,11 +5,11 @@ import { createImporter } from './importer.js'
 
 export function composeMedia ({
   transcoder, titleRenderer, shareSheet, camera, mediaStore, clock, store,
-  temporaryFiles, library, settings, tasks, notices, analyses, assetAudio, recorder
+  temporaryFiles, library, settings, tasks, notices, assetAudio, recorder
 }) {
   const canCreateSessions = () => selectCanCreateSessions(store.getState())
   return {
-    importer: createImporter({ transcoder, mediaStore, temporaryFiles, library, analyses, tasks, notices, clock, canCreateSessions }),
+    importer: createImporter({ transcoder, mediaStore, temporaryFiles, library, tasks, notices, clock, canCreateSessions }),
     exporter: createExporter({ transcoder, titleRenderer, shareSheet, mediaStore, temporaryFiles, library, assetAudio, tasks, notices, store }),
     filming: createFilming({ camera, recorder, transcoder, mediaStore, library, settings, notices, store, clock })
   }

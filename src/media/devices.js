@@ -23,7 +23,7 @@
  * @property {() => Promise<boolean>} requestPermission
  * @property {(options: { position: 'front'|'back' }) => Promise<void>} open Also changes the position of an open camera.
  * @property {() => Promise<void>} close
- * @property {(options: { path: string, bitsPerSecond: number }) => Promise<CameraRecording>} startRecording
+ * @property {(options: { path: string }) => Promise<CameraRecording>} startRecording
  * @property {(listener: (event: 'error'|'background'|'foreground') => void) => () => void} subscribe
  *
  * @typedef {object} CameraRecording
@@ -31,7 +31,7 @@
  * @property {() => Promise<void>} stop
  * @property {Promise<void>} finished Resolves when the file is closed, whatever ended the recording.
  *
- * @typedef {(props: { style: object }) => object} CameraView The picture of the open Camera.
+ * @typedef {(props: { style: object }) => object} CameraView The picture of the Camera. Mount it only while that is open.
  *
  * @typedef {(props: VideoViewProps) => object} VideoView Always muted. Its ref has `seekTo(positionMs)`.
  *

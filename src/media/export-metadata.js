@@ -1,7 +1,8 @@
-import { getAssetCues, requireAssetRecord } from '#app/editing/asset-timeline.js'
+import { getAssetCues, getAssetTimeline, requireAssetRecord } from '#app/editing/asset-timeline.js'
 import { formatTrackName } from '#app/tracklist/format-tracklist.js'
 import { EXPORT_FORMATS } from './export-formats.js'
 import { convertToSingleLine, createFileName } from './file-name.js'
+import { getVideoSync } from './video-sync.js'
 
 /** `Basement set.wav`, or `Basement set - Edit 1.m4a` for anything but the original. */
 export function getExportFileName ({ sessions, asset, format }) {
@@ -18,6 +19,13 @@ export function getExportMetadata ({ sessions, asset }) {
     title: asset.kind === 'clip' ? record.title : sessions[asset.sessionId].title,
     chapters: listChapters({ tracks, durationMs: record.durationMs })
   }
+}
+
+/** Equal for two exports only when they would make the same file. The audio of an Asset never changes. */
+export function getExportKey ({ sessions, asset, format }) {
+  const sessionIds = new Set(getAssetTimeline({ sessions, asset }).segments.map(segment => segment.sessionId))
+  const videos = format === 'video' ? [...sessionIds].map(id => [sessions[id].videoPath, getVideoSync(sessions[id])]) : []
+  return JSON.stringify([asset.id, getExportFileName({ sessions, asset, format }), getExportMetadata({ sessions, asset }), videos])
 }
 
 // An MP4 chapter track has no gaps and no empty chapters.

@@ -1,10 +1,11 @@
 import { getParentDirectory } from '#app/files/media-store.js'
-import { findAssetRecord, isSameAsset } from '#app/library/assets.js'
+import { findAssetRecord } from '#app/library/assets.js'
 import { getSessionDirectory } from '#app/library/session-record.js'
 import { exportedFileChanged, selectExportedFile } from '#app/store/media-slice.js'
+import { selectIsRecording } from '#app/store/recording-slice.js'
 import { createAssetEncoder } from './asset-encoder.js'
 import { EXPORT_FORMATS } from './export-formats.js'
-import { getExportFileName } from './export-metadata.js'
+import { getExportFileName, getExportKey } from './export-metadata.js'
 
 export const EXPORT_TASK = 'export'
 
@@ -12,8 +13,6 @@ export const EXPORT_TASK = 'export'
 export function createExporter ({ transcoder, titleRenderer, shareSheet, mediaStore, temporaryFiles, library, assetAudio, tasks, notices, store }) {
   const { planExport, exportAsset } = createAssetEncoder({ transcoder, titleRenderer, mediaStore, temporaryFiles, library, assetAudio, notices })
   const getExportedFile = () => selectExportedFile(store.getState())
-  // The records that the exported file was made from. Any change to them could change its title, chapters or sync.
-  let exportedSessions = null
 
   async function discardExportedFile () {
     const exportedFile = getExportedFile()
@@ -23,18 +22,16 @@ export function createExporter ({ transcoder, titleRenderer, shareSheet, mediaSt
   }
 
   // The file outlives the share sheet, because Android's receivers read it later. The next export or launch removes it.
-  async function createExportedFile ({ asset, format, signal, onProgress }) {
+  async function createExportedFile ({ asset, format, key, signal, onProgress }) {
     await discardExportedFile()
-    const sessions = library.getSessionsById()
-    const fileName = getExportFileName({ sessions, asset, format })
+    const fileName = getExportFileName({ sessions: library.getSessionsById(), asset, format })
     const directory = await temporaryFiles.createDirectory()
     try {
       const path = `${directory}/${fileName}`
       await exportAsset({ asset, format, outputPath: path, signal, onProgress })
       const { sizeBytes } = await mediaStore.get(path)
       await discardExportedFile()
-      exportedSessions = sessions
-      store.dispatch(exportedFileChanged({ asset, format, path, sizeBytes }))
+      store.dispatch(exportedFileChanged({ key, sessionId: asset.sessionId, path, sizeBytes }))
       return path
     } catch (error) {
       await Promise.allSettled([mediaStore.remove(directory)])
@@ -42,20 +39,22 @@ export function createExporter ({ transcoder, titleRenderer, shareSheet, mediaSt
     }
   }
 
-  function findReusablePath ({ asset, format }) {
-    const exportedFile = getExportedFile()
-    const isCurrent = isSameAsset(exportedFile?.asset, asset) && exportedFile.format === format && exportedSessions === library.getSessionsById()
-    return isCurrent ? exportedFile.path : null
-  }
-
   /** Exports as a task, unless the same file is ready, and then opens the share sheet or the Files picker. */
   async function shareAsset ({ asset, format, saveToFiles = false }) {
-    const path = findReusablePath({ asset, format }) ?? await tasks.run({
+    const wasRecording = selectIsRecording(store.getState())
+    const key = getExportKey({ sessions: library.getSessionsById(), asset, format })
+    const runExportTask = () => tasks.run({
       kind: EXPORT_TASK,
       sessionId: asset.sessionId,
       label: `Exporting ${EXPORT_FORMATS[format].label}`,
-      operation: options => createExportedFile({ asset, format, ...options })
+      operation: options => createExportedFile({ asset, format, key, ...options })
     })
+    const path = getExportedFile()?.key === key ? getExportedFile().path : await runExportTask()
+
+    // A sheet over the Recording page would hide the Mark and Stop buttons in the middle of a set.
+    if (selectIsRecording(store.getState()) && !wasRecording) {
+      return notices.emit({ tone: 'success', message: 'Your export is ready. Open Export again to share it.' })
+    }
     await shareSheet.shareFile({ path, mimeType: EXPORT_FORMATS[format].mimeType, saveToFiles })
   }
 
@@ -74,7 +73,7 @@ export function createExporter ({ transcoder, titleRenderer, shareSheet, mediaSt
   }
 
   library.addDeleteHook({
-    release: session => getExportedFile()?.asset.sessionId === session.id ? discardExportedFile() : undefined
+    release: session => getExportedFile()?.sessionId === session.id ? discardExportedFile() : undefined
   })
 
   return {

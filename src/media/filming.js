@@ -93,6 +93,7 @@ export function createFilming ({ camera, recorder, transcoder, mediaStore, libra
     /** Opens the camera for a preview. Returns the function that releases it. */
     startPreview: () => cameraAccess.hold().release,
     retryCamera: cameraAccess.refresh,
+    inspectSessionVideo: sessionVideos.inspectSessionVideo,
     adjustVideoSync: sessionVideos.adjustVideoSync,
     removeDamagedVideo: sessionVideos.removeDamagedVideo
   }

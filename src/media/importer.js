@@ -1,4 +1,5 @@
-import { getAnalysisPath } from '#app/analysis/analysis-path.js'
+import { openAnalysis } from '#app/analysis/analysis.js'
+import { moveAudioFile } from '#app/analysis/render-audio-file.js'
 import { BYTES_PER_SECOND } from '#app/audio/format.js'
 import { UserError, throwIfCancelled } from '#app/common/errors.js'
 import { assertFreeSpace } from '#app/files/free-space.js'
@@ -17,7 +18,7 @@ const DECODE_SHARE = 0.4
 const SESSION_BYTES_PER_MS = 1.02 * BYTES_PER_SECOND / 1000
 
 /** Turns a PickedFile into an ordinary Session. All work happens on a copy, in a temporary directory. */
-export function createImporter ({ transcoder, mediaStore, temporaryFiles, library, analyses, tasks, notices, clock, canCreateSessions }) {
+export function createImporter ({ transcoder, mediaStore, temporaryFiles, library, tasks, notices, clock, canCreateSessions }) {
   /** Runs as a task and resolves to the new Session. */
   async function importFile (file) {
     try {
@@ -47,7 +48,7 @@ export function createImporter ({ transcoder, mediaStore, temporaryFiles, librar
     await assertFreeSpace({ mediaStore, sizeBytes: media.durationMs * SESSION_BYTES_PER_MS })
 
     const importNotes = await decodeImport({ transcoder, mediaStore, media, audioPath, signal, onProgress: scaleProgress(onProgress, 0, DECODE_SHARE) })
-    const { summary } = await analyses.open(audioPath, { signal, onProgress: scaleProgress(onProgress, DECODE_SHARE, 1) })
+    const { summary } = await openAnalysis({ mediaStore, audioPath, signal, onProgress: scaleProgress(onProgress, DECODE_SHARE, 1) })
     throwIfCancelled(signal)
 
     const fields = { ...summary, importNotes, title: chooseTitle({ tags: media.tags, fileName: file.name }) }
@@ -69,8 +70,7 @@ export function createImporter ({ transcoder, mediaStore, temporaryFiles, librar
     const target = library.allocateSession()
     const targetVideoPath = videoPath && `${target.directory}/${VIDEO_FILE_NAME}`
     try {
-      await mediaStore.move(audioPath, target.audioPath)
-      await mediaStore.move(getAnalysisPath(audioPath), getAnalysisPath(target.audioPath))
+      await moveAudioFile({ mediaStore, fromPath: audioPath, toPath: target.audioPath })
       if (videoPath) await mediaStore.move(videoPath, targetVideoPath)
       return await library.addSession({
         ...fields, id: target.id, audioPath: target.audioPath, videoPath: targetVideoPath, createdAt: clock.getTimeMs(), source: 'imported', state: 'saved'

@@ -48,5 +48,7 @@ export function createSessionVideos ({ transcoder, mediaStore, library }) {
     await Promise.allSettled(clipPaths.map(path => mediaStore.remove(path)))
   }
 
-  return { attachPendingVideo, removeDamagedVideo, adjustVideoSync }
+  const inspectSessionVideo = sessionId => inspectVideo({ transcoder, mediaStore, path: library.getSession(sessionId).videoPath })
+
+  return { attachPendingVideo, removeDamagedVideo, adjustVideoSync, inspectSessionVideo }
 }

@@ -1,4 +1,6 @@
 const WINDOW_MS = 20000
+// Clocks differ by about 100 ppm. Far more than that is a dropout, which stretching the video would not repair.
+const MAX_DRIFT_PPM = 2000
 
 /**
  * Measures the offset between audio and video from samples of both clocks against host time.
@@ -29,7 +31,7 @@ export function createSyncEstimator () {
     const getOffsetMs = ({ audioOriginMs, videoOriginMs }) => videoOriginMs - audioOriginMs
     const spanMs = (lastFullWindow ?? firstWindow).startMs - firstWindow.startMs
     const driftPpm = spanMs > 0 ? (getOffsetMs(lastFullWindow) - getOffsetMs(firstWindow)) / spanMs * 1e6 : 0
-    return { videoOffsetMs: Math.round(getOffsetMs(firstWindow)), videoDriftPpm: Math.round(driftPpm * 100) / 100 }
+    return { videoOffsetMs: Math.round(getOffsetMs(firstWindow)), videoDriftPpm: Math.abs(driftPpm) > MAX_DRIFT_PPM ? 0 : Math.round(driftPpm * 100) / 100 }
   }
 
   return { addSample, getEstimate }

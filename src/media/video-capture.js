@@ -46,7 +46,7 @@ export function startVideoCapture ({ sessionId, camera, cameraAccess, mediaStore
     const path = `${getSessionDirectory(library.getSession(sessionId))}/${VIDEO_FILE_NAME}`
     // A failed save stays in the store, and the library's next save repeats it.
     await Promise.allSettled([saveFields({ pendingVideoPath: path })])
-    recording = await camera.startRecording({ path, bitsPerSecond: VIDEO_BITS_PER_SECOND })
+    recording = await camera.startRecording({ path })
     await Promise.race([recording.finished, stopRequested])
     stop('camera')
     await recording.stop()

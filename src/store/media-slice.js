@@ -7,7 +7,7 @@ const initialState = {
   isFilming: false,
   /** Why the current recording has gone on without video: 'permission', 'camera', 'background' or 'space'. */
   filmingStopReason: null,
-  /** The latest export, kept for sharing again: `{ asset, format, path, sizeBytes }`. */
+  /** The latest export, kept for sharing again: `{ key, sessionId, path, sizeBytes }`. */
   exportedFile: null
 }
 

@@ -1,0 +1,2 @@
+// PLACEHOLDER: the owner overwrites this file.
+export function CameraHost () { return null }
