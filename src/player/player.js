@@ -16,8 +16,6 @@ import { createResumePositions } from './resume-positions.js'
 import { findNextTrackMs, findPreviousTrackMs, findTrackIndex } from './track-navigation.js'
 import { createTransport } from './transport.js'
 
-export const SKIP_INTERVAL_MS = 15000
-
 const SAVE_INTERVAL_MS = 10000
 
 /** The one controller behind the Player page, the mini player, previews, the lock screen and the car. */

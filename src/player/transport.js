@@ -1,6 +1,6 @@
 import pLimit from 'p-limit'
 import { convertFramesToMs, convertMsToFrames } from '#app/audio/format.js'
-import { UserError } from '#app/common/errors.js'
+import { CancelledError, UserError } from '#app/common/errors.js'
 import { avoidUsbRoute } from './audio-output.js'
 import { createPcmStream } from './pcm-stream.js'
 
@@ -81,6 +81,6 @@ export function createTransport ({ audioOutput, onStatus, onPosition, onEnded, o
 }
 
 function describeFailure (cause) {
-  if (cause instanceof UserError) return cause
+  if (cause instanceof UserError || cause instanceof CancelledError) return cause
   return new UserError('This audio could not be played. Press play to try again.', { code: 'playback-failed', cause })
 }

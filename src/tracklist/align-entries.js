@@ -1,4 +1,6 @@
+import { UserError } from '#app/common/errors.js'
 import { isUnidentifiedTitle } from './parsers/track-name.js'
+import { readTimeInput } from './track-input.js'
 
 export const hasSameName = (first, second) => first.artist === second.artist && first.title === second.title
 
@@ -29,3 +31,10 @@ export function alignEntries ({ parsedTracklist: { entries, hasClockTimes }, shi
 }
 
 export const isRowIncluded = ({ status }) => status === 'included' || status === 'pastEnd'
+
+/** The `shiftMs` that moves the entry at `anchorMs` to the typed time. Throws a UserError for an invalid time. */
+export function readShiftInput ({ text, anchorMs, durationMs }) {
+  const { atMs, error } = readTimeInput({ text, durationMs })
+  if (error || atMs === null) throw new UserError(error ?? 'Type the time at which this track starts.')
+  return atMs - anchorMs
+}

@@ -24,6 +24,10 @@ function assertSize (sizeBytes) {
   if (sizeBytes > MAX_SIZE_MB * 1e6) throw new UserError(`That is over ${MAX_SIZE_MB} MB, too large for a tracklist. Export only the one set.`)
 }
 
+function normalizeWhitespace (text) {
+  return text.replace(/^\ufeff/, '').replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n').replace(/[\u00a0\u202f]/g, ' ')
+}
+
 // The content decides, because three of the formats use the extension .txt.
 function parseByContent (text) {
   if (isXml(text)) return parseTraktorHistory(text)
@@ -36,7 +40,7 @@ function parseByContent (text) {
 /** Returns a ParsedTracklist, or throws a UserError. */
 export function parseTracklist (text) {
   assertSize(text.length)
-  const result = parseByContent(text.replace(/^\ufeff/, '').replace(/\r\n?|[\u0085\u2028\u2029]/g, '\n'))
+  const result = parseByContent(normalizeWhitespace(text))
   if (result.entries.length > MAX_TRACK_COUNT) {
     throw new UserError(`This list has ${result.entries.length} tracks, and a tracklist holds up to ${MAX_TRACK_COUNT}. Export only the one set.`)
   }

@@ -3,7 +3,7 @@ import { convertToSingleLine } from '#app/media/file-name.js'
 import { parseTime } from './parse-time.js'
 
 export const MAX_NAME_LENGTH = 300
-export const MAX_TRACK_COUNT = 2000
+export const MAX_TRACK_COUNT = 1000
 
 /** One line of composed characters, so that equal names compare equal whichever system wrote them. */
 export function normalizeName (text) {

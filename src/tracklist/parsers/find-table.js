@@ -28,10 +28,11 @@ function findColumns (cells) {
 }
 
 function splitRows (lines, delimiter) {
-  const text = lines.join('\n')
-  // rekordbox's tab-separated cells are never quoted, so a title can start with a quote that is part of it.
-  const hasLiteralQuotes = delimiter === '\t' && !lines[0].includes('"') && /^#\t/.test(lines[0])
-  const { data, errors } = Papa.parse(text, { delimiter, newline: '\n', skipEmptyLines: 'greedy', fastMode: hasLiteralQuotes || undefined })
+  const parseCells = options => Papa.parse(lines.join('\n'), { delimiter, newline: '\n', skipEmptyLines: 'greedy', ...options })
+  const { data, errors } = parseCells()
+  // Spreadsheets quote tab-separated cells. rekordbox never does, so there a quote that fits no rule is part of a name.
+  const hasLiteralQuotes = delimiter === '\t' && (errors.length > 0 || data.flat().some(cell => cell.includes('\n') && cell.includes('\t')))
+  if (hasLiteralQuotes) return { rows: parseCells({ fastMode: true }).data, hasUnclosedQuote: false }
   return { rows: data, hasUnclosedQuote: errors.some(error => error.code === 'MissingQuotes') }
 }
 

@@ -28,13 +28,15 @@ export function parseTable ({ columns, rows, preambleLines }) {
     return { artist: readCell(columns.artist), title: readCell(columns.title), start: readCell(columns.start), cells }
   })
 
-  // Serato's first row describes the whole set.
-  const [first] = records
-  if (columns.title.name === 'name' && first?.artist === '' && containsDate(first.start || first.title)) records.shift()
-
-  const isHeader = ({ title, artist }) => title.toLowerCase() === columns.title.name && artist.toLowerCase() === (columns.artist?.name ?? '')
-  const isTrack = record => (record.artist !== '' || record.title !== '') && record.cells.length > 1 && !isHeader(record)
+  const isHeader = record => ['title', 'artist', 'start'].every(field => record[field].toLowerCase() === (columns[field]?.name ?? ''))
+  const isTotal = ({ artist, title }) => columns.artist && /^totals?:?$/i.test(artist + title)
+  const hasName = ({ artist, title }) => /[^-\s]/.test(artist + title)
+  const isTrack = record => record.cells.length > 1 && hasName(record) && !isHeader(record) && !isTotal(record)
   const tracks = records.filter(isTrack)
+
+  // Serato's first row describes the whole set.
+  const [first] = tracks
+  if (columns.title.name === 'name' && first?.artist === '' && containsDate(first.start || first.title)) tracks.shift()
   const { timesMs, hasClockTimes } = readStartTimes({ columns, startTexts: tracks.map(({ start }) => start), isSerato, isRekordbox })
 
   return {

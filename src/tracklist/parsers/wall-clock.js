@@ -14,7 +14,7 @@ export const containsDate = text => DATE_PATTERN.test(text)
  * Summer time is converted to standard time, because the clocks change in the middle of a club night.
  */
 export function parseTimeOfDay (cellText) {
-  const text = cellText.replace(/\s+/g, ' ').replace(DATE_PATTERN, '')
+  const text = cellText.replace(DATE_PATTERN, '')
   const match = TIME_PATTERN.exec(text)
   if (!match) return null
   const [writtenHours, minutes, seconds] = match.slice(1).map(field => Number(field ?? 0))

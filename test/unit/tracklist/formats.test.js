@@ -16,6 +16,7 @@ const ENCODERS = {
   'UTF-16LE with a BOM': lines => Buffer.from('\ufeff' + lines.join('\r\n'), 'utf16le'),
   'UTF-16BE with a BOM': lines => Buffer.from('\ufeff' + lines.join('\r\n'), 'utf16le').swap16(),
   'blank lines': lines => Buffer.from(`\n \n${lines.join('\n\n')}\n\n\t\n`),
+  'no-break spaces': lines => Buffer.from(lines.join('\n').replaceAll(' ', '\u00a0')),
   'decomposed letters': lines => Buffer.from(lines.join('\n').normalize('NFD'))
 }
 

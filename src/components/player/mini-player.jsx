@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native'
+import { useSelector } from 'react-redux'
+import { useNavigate } from 'react-router-native'
+import X from 'lucide-react-native/icons/x'
+import { formatDuration } from '#app/common/format.js'
+import { IconButton } from '#app/components/common/icon-button.jsx'
+import { LiveText } from '#app/components/common/live-text.jsx'
+import { Panel } from '#app/components/common/panel.jsx'
+import { Text } from '#app/components/common/text.jsx'
+import { Touchable } from '#app/components/common/touchable.jsx'
+import { useServices } from '#app/hooks/use-services.js'
+import { findAssetRecord } from '#app/library/assets.js'
+import { paths } from '#app/paths.js'
+import { selectCurrentTrack, selectPlayer, selectPlayerSession } from '#app/store/player-slice.js'
+import { PAGE_MARGIN, SPACE, TOUCH_TARGET } from '#app/styles/tokens.js'
+import { getTrackTitle } from '#app/tracklist/format-tracklist.js'
+import { PlayerButton } from './player-button.jsx'
+
+export function MiniPlayer () {
+  const { player } = useServices()
+  const navigate = useNavigate()
+  const { asset, durationMs, isPlaying } = useSelector(selectPlayer)
+  const session = useSelector(selectPlayerSession)
+  const track = useSelector(selectCurrentTrack)
+  if (!session) return null
+
+  const title = track ? getTrackTitle(track) : session.title
+  const versionTitle = asset.kind === 'original' ? 'Original' : findAssetRecord(session, asset)?.title
+
+  return (
+    <Panel style={styles.bar}>
+      <PlayerButton size={TOUCH_TARGET} />
+      <Touchable label={`Open player: ${title}`} onPress={() => navigate(paths.player)} style={styles.summary}>
+        <View style={styles.names}>
+          <Text numberOfLines={1}>{title}</Text>
+          <Text variant='caption' numberOfLines={1}>{track ? session.title : versionTitle}</Text>
+        </View>
+        <LiveText
+          label='Position'
+          variant='caption'
+          tone='accent'
+          align='right'
+          observable={player.positionMs}
+          formatValue={formatDuration}
+          characterCount={formatDuration(durationMs).length}
+        />
+      </Touchable>
+      {!isPlaying && <IconButton icon={X} iconSize={18} tone='muted' label='Close player' onPress={player.stop} style={styles.close} />}
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0, paddingHorizontal: PAGE_MARGIN, borderLeftWidth: 0, borderRightWidth: 0, borderBottomWidth: 0 },
+  summary: { flex: 1, minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
+  names: { flex: 1 },
+  close: { marginHorizontal: -SPACE.md }
+})

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native'
+import { formatDuration } from '#app/common/format.js'
+import { LiveText } from '#app/components/common/live-text.jsx'
+import { Panel } from '#app/components/common/panel.jsx'
+import { PlayButton } from '#app/components/common/play-button.jsx'
+import { SeekableWaveform } from '#app/components/waveform/seekable-waveform.jsx'
+import { SPACE, TOUCH_TARGET } from '#app/styles/tokens.js'
+
+/** A compact transport, for finding by ear where a track starts. `playback` comes from `useTrackPlayback`. */
+export function PlaybackStrip ({ session, playback }) {
+  return (
+    <Panel style={styles.strip}>
+      <PlayButton isPlaying={playback.isPlaying} size={TOUCH_TARGET} onPress={playback.togglePlayback} />
+      <View style={styles.waveform}>
+        <SeekableWaveform
+          waveform={session.waveform}
+          marks={session.marks}
+          durationMs={session.durationMs}
+          positionMs={playback.positionMs}
+          height={32}
+          onSeek={playback.seekTo}
+        />
+      </View>
+      <LiveText
+        label='Position'
+        variant='caption'
+        tone='accent'
+        align='right'
+        observable={playback.positionMs}
+        formatValue={formatDuration}
+        characterCount={formatDuration(session.durationMs).length}
+      />
+    </Panel>
+  )
+}
+
+const styles = StyleSheet.create({
+  strip: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.sm },
+  // The padding balances the strip of Mark flags above the bars.
+  waveform: { flex: 1, paddingBottom: SPACE.sm }
+})
