@@ -1,5 +1,5 @@
 import { createFakeRecordingDevices } from './fake-devices.js'
 
-export function createRecordingPreviewDevices ({ clock }) {
-  return createFakeRecordingDevices({ clock })
+export function createRecordingPreviewDevices ({ clock, platform }) {
+  return createFakeRecordingDevices({ clock, canSelectChannels: platform === 'ios' })
 }

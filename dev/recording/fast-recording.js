@@ -36,7 +36,7 @@ export function createFastRecording ({ store, clock, audioInput, inputMonitor, r
     await inputMonitor.refresh()
     for await (const chunk of soundCheckChunks) {
       await playChunk(chunk)
-      if (selectStartBlocker(store.getState()) !== 'no-signal') break
+      if (!['opening', 'no-signal'].includes(selectStartBlocker(store.getState()))) break
     }
     return recorder.start()
   }

@@ -103,6 +103,12 @@ export function createSimulatedMixer ({ clock, mix = createDanceMusic({ seed: 1 
     unplug: () => setState({ isPlugged: false }),
     isOpen: () => capture !== null,
     deliverChunk: chunk => capture?.onChunk(chunk),
+    /** Delivers the next `durationMs` of the mix at once. */
+    skipAhead (durationMs) {
+      capture.cancelTimer()
+      capture.startMs -= durationMs
+      deliverDueChunks()
+    },
     startCall () {
       setState({ isInCall: true })
       capture?.onFailure('phone-call')

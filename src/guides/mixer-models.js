@@ -35,7 +35,7 @@ function defineInterfaceModel ({ recordOutputNote = null, ...fields }) {
 
 const TYPE_B_CABLE = 'Use a USB data cable from the mixer to your phone. The mixer\'s socket should be the square type B; check before you buy one.'
 
-export const MIXER_MODELS = [
+export const XONE_MODELS = [
   defineUsbModel({
     id: 'xone-24c',
     name: 'Xone:24C',
@@ -85,16 +85,17 @@ export const MIXER_MODELS = [
     caveat: NO_USB
   }),
   defineInterfaceModel({ id: 'xone-43', name: 'Xone:43', recordOutputNote: BEFORE_MASTER, caveat: NO_USB }),
-  defineInterfaceModel({ id: 'xone-23', name: 'Xone:23', caveat: `${NO_USB} Its RECORD output should match the one on the 23C.` }),
-  defineUsbModel({
-    id: 'other',
-    name: 'Another mixer or interface',
-    mixFirstChannel: 0,
-    cable: 'Use a USB data cable from the mixer or interface to your phone. It must work without a driver (class compliant).',
-    port: 'If there is a port for phones, use that one. Ports for computers often need a driver.',
-    routing: 'Set it to 48 kHz, and send the master or record mix to USB channels 1/2. Its manual says how.',
-    caveat: 'Any device that sends 48 kHz stereo over USB may work. None is confirmed.'
-  })
+  defineInterfaceModel({ id: 'xone-23', name: 'Xone:23', caveat: `${NO_USB} Its RECORD output should match the one on the 23C.` })
 ]
 
-export const findMixerModel = modelId => MIXER_MODELS.find(model => model.id === modelId)
+export const OTHER_MIXER = defineUsbModel({
+  id: 'other',
+  name: 'Another mixer or interface',
+  mixFirstChannel: 0,
+  cable: 'Use a USB data cable from the mixer or interface to your phone. It must work without a driver (class compliant).',
+  port: 'If there is a port for phones, use that one. Ports for computers often need a driver.',
+  routing: 'Set it to 48 kHz, and send the master or record mix to USB channels 1/2. Its manual says how.',
+  caveat: 'Any device that sends 48 kHz stereo over USB may work. None is confirmed.'
+})
+
+export const findMixerModel = modelId => [...XONE_MODELS, OTHER_MIXER].find(model => model.id === modelId)

@@ -1,8 +1,8 @@
 import { convertFramesToMs } from '#app/audio/format.js'
 import { packFrames } from '#app/audio/pcm.js'
-import { alertsChanged, selectAlerts, selectRemainingMs } from '#app/store/recording-slice.js'
+import { alertsChanged, selectAlerts } from '#app/store/recording-slice.js'
 import { createInputHealth } from './input-health.js'
-import { LOW_SPACE_MS } from './space-estimator.js'
+import { selectIsSpaceLow } from './space-estimator.js'
 import { createWriteQueue } from './write-queue.js'
 
 const SPACE_CHECK_INTERVAL_MS = 5000
@@ -28,7 +28,7 @@ export function startCapture ({ store, clock, inputMonitor, spaceEstimator, writ
     const alerts = [
       queue.isBehind() && 'slow-storage',
       ...health.listAlerts(clock.getMonotonicMs()),
-      (selectRemainingMs(state) ?? Infinity) < LOW_SPACE_MS && 'low-space'
+      selectIsSpaceLow(state) && 'low-space'
     ].filter(Boolean)
     const previousAlerts = selectAlerts(state)
     if (alerts.join() === previousAlerts.join()) return

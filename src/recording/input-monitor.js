@@ -6,8 +6,8 @@ import { inputChanged, selectInput, selectIsRecording } from '#app/store/recordi
 import { selectSettings } from '#app/store/settings-slice.js'
 import { getFirstChannel } from './device-settings.js'
 import { openInputStream } from './input-stream.js'
-import { SILENT_LEVELS, measureChunkLevels } from './levels.js'
-import { createSignalWindow } from './signal-window.js'
+import { measureChunkLevels } from './levels.js'
+import { SILENT_READINGS, createLevelHistory } from './meter-readings.js'
 
 const POLL_INTERVAL_MS = 500
 
@@ -17,11 +17,11 @@ const POLL_INTERVAL_MS = 500
  */
 export function createInputMonitor ({ store, clock, audioInput }) {
   const runSerially = pLimit(1)
-  const levels = createObservable(SILENT_LEVELS)
+  const readings = createObservable(SILENT_READINGS)
   const chunks = createEmitter()
   const losses = createEmitter()
   const holders = new Set()
-  let signalWindow = createSignalWindow()
+  let levelHistory = createLevelHistory()
   let stream = null
   let isSuspended = false
   let cancelPoll = null
@@ -36,17 +36,21 @@ export function createInputMonitor ({ store, clock, audioInput }) {
   }
 
   function publishSilence (changes) {
-    signalWindow = createSignalWindow()
-    levels.set(SILENT_LEVELS)
-    publishInput({ signal: 'none', ...changes })
+    levelHistory = createLevelHistory()
+    readings.set(SILENT_READINGS)
+    publishInput({ signal: null, ...changes })
+  }
+
+  function publishReadings (changes) {
+    readings.set(levelHistory.getReadings(clock.getMonotonicMs()))
+    publishInput({ signal: readings.get().signal, ...changes })
   }
 
   function handleChunk (chunk) {
-    const chunkLevels = measureChunkLevels(chunk.left, chunk.right)
-    signalWindow.addLevels(chunkLevels, chunk.monotonicMs)
-    chunks.emit({ ...chunk, levels: chunkLevels })
-    levels.set(chunkLevels)
-    publishInput({ status: 'open', signal: signalWindow.getSignal(chunk.monotonicMs) })
+    const levels = measureChunkLevels(chunk.left, chunk.right)
+    chunks.emit({ ...chunk, levels })
+    levelHistory.addLevels(levels, chunk.monotonicMs)
+    publishReadings({ status: 'open' })
   }
 
   function handleSampleRateChange (device) {
@@ -99,10 +103,10 @@ export function createInputMonitor ({ store, clock, audioInput }) {
   // Chunks drive the checks. This timer covers an input that delivers none.
   function pollInput () {
     cancelPoll = clock.schedule(pollInput, POLL_INTERVAL_MS)
-    stream?.checkDevice()
-    const signal = signalWindow.getSignal(clock.getMonotonicMs())
-    if (signal === 'none') levels.set(SILENT_LEVELS)
-    publishInput({ signal })
+    if (stream) {
+      stream.checkDevice()
+      publishReadings()
+    }
     if (runSerially.activeCount === 0) refresh()
   }
 
@@ -137,8 +141,8 @@ export function createInputMonitor ({ store, clock, audioInput }) {
   }
 
   return {
-    /** The latest `measureChunkLevels` result. */
-    levels,
+    /** An observable of the meter readings (meter-readings.js). */
+    readings,
     /** Emits `{ left, right, levels, monotonicMs }` for audio that is confirmed to come from the USB device. */
     chunks,
     /** Emits 'unplugged', 'format-changed', 'phone-call' or 'input-failed'. */

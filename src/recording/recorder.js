@@ -86,7 +86,7 @@ export function createRecorder ({ store, clock, mediaStore, library, notices, pl
     const releaseInput = inputMonitor.hold()
     try {
       await inputMonitor.refresh()
-      const isWarmingUp = () => ['no-signal', 'input-unavailable'].includes(selectStartBlocker(store.getState()))
+      const isWarmingUp = () => ['opening', 'no-signal', 'input-unavailable'].includes(selectStartBlocker(store.getState()))
       for (let waitedMs = 0; waitedMs < SIGNAL_WAIT_TIMEOUT_MS && isWarmingUp(); waitedMs += SIGNAL_WAIT_STEP_MS) {
         await waitForDelay({ clock, delayMs: SIGNAL_WAIT_STEP_MS })
       }

@@ -2,7 +2,7 @@ import { getUserMessage } from '#app/common/errors.js'
 import { routingStepChanged, selectInput, selectRoutingStep } from '#app/store/recording-slice.js'
 import { selectSettings } from '#app/store/settings-slice.js'
 import { getDeviceSettings, updateDeviceSettings } from './device-settings.js'
-import { SIGNAL_THRESHOLD_DB, convertLevelToDb } from './levels.js'
+import { SIGNAL_THRESHOLD_DB, averageRmsDb } from './levels.js'
 
 const MEASUREMENT_CHUNK_COUNT = 20
 // More than the difference between a drop and a breakdown, which could otherwise pass for a closed fader.
@@ -25,7 +25,6 @@ export function createRoutingCheck ({ store, settings, notices, inputMonitor }) 
 
   const restart = () => enterStep('play-track')
   const hasSignal = levels => levels.peakDb >= SIGNAL_THRESHOLD_DB
-  const getMeasuredDb = () => convertLevelToDb(Math.sqrt(measuredLevels.reduce((sum, levels) => sum + levels.power, 0) / measuredLevels.length))
 
   function saveResult (hasPassed) {
     const { device, firstChannel } = selectInput(store.getState())
@@ -38,14 +37,14 @@ export function createRoutingCheck ({ store, settings, notices, inputMonitor }) 
   function measureOpenFader (levels) {
     if (hasSignal(levels)) measuredLevels.push(levels)
     if (measuredLevels.length < MEASUREMENT_CHUNK_COUNT) return
-    openFaderDb = getMeasuredDb()
+    openFaderDb = averageRmsDb(measuredLevels)
     enterStep('close-faders')
   }
 
   function measureClosedFaders (levels) {
     measuredLevels.push(levels)
     if (measuredLevels.length < MEASUREMENT_CHUNK_COUNT) return
-    saveResult(!measuredLevels.some(hasSignal) || openFaderDb - getMeasuredDb() >= MIN_LEVEL_FALL_DB)
+    saveResult(!measuredLevels.some(hasSignal) || openFaderDb - averageRmsDb(measuredLevels) >= MIN_LEVEL_FALL_DB)
   }
 
   function handleChunk ({ levels }) {

@@ -2,7 +2,9 @@ import { BYTES_PER_SECOND } from '#app/audio/format.js'
 import { RESERVED_BYTES } from '#app/files/free-space.js'
 import { selectRemainingMs, spaceMeasured } from '#app/store/recording-slice.js'
 
-export const LOW_SPACE_MS = 30 * 60_000
+const LOW_SPACE_MS = 30 * 60_000
+
+export const selectIsSpaceLow = state => (selectRemainingMs(state) ?? Infinity) < LOW_SPACE_MS
 
 /** Converts free space into recording time. */
 export function createSpaceEstimator ({ store, mediaStore }) {

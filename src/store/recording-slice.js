@@ -10,8 +10,8 @@ export const recordingSlice = createSlice({
       permission: null,
       device: null,
       firstChannel: 0,
-      /** 'none' | 'low' | 'good' | 'clipping' */
-      signal: 'none'
+      /** null until measured, then 'none' | 'low' | 'good' | 'clipping' */
+      signal: null
     },
     /** Recording time that fits in the free space; null until measured. */
     remainingMs: null,

@@ -1,5 +1,5 @@
 import { createFakeRecordingDevices } from '#dev/recording/fake-devices.js'
 
-export function createRecordingTestDevices ({ clock }) {
-  return createFakeRecordingDevices({ clock })
+export function createRecordingTestDevices ({ clock, platform }) {
+  return createFakeRecordingDevices({ clock, canSelectChannels: platform === 'ios' })
 }

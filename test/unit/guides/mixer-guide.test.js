@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { listConnections, needsInterfaceOn } from '#app/guides/mixer-guide.js'
-import { MIXER_MODELS, findMixerModel } from '#app/guides/mixer-models.js'
+import { OTHER_MIXER, XONE_MODELS, findMixerModel } from '#app/guides/mixer-models.js'
 
+const MIXER_MODELS = [...XONE_MODELS, OTHER_MIXER]
 const listIds = isMatch => MIXER_MODELS.filter(isMatch).map(model => model.id)
 
 test('eight Xone models and one general entry have a guide', () => {

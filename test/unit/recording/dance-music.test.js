@@ -15,6 +15,6 @@ test('another seed renders other samples', () => {
 
 test('the level rises by over 6 dB at a drop', () => {
   const dropFrame = 48 * music.listDropTimesMs(100_000)[0]
-  const measureRmsDb = startFrame => measureChunkLevels(...Object.values(music.renderFrames(startFrame, 192_000))).rmsDb
+  const measureRmsDb = startFrame => measureChunkLevels(...Object.values(music.renderFrames(startFrame, 192_000))).left.rmsDb
   assert.ok(measureRmsDb(dropFrame) - measureRmsDb(dropFrame - 192_000) > 6)
 })
