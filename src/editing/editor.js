@@ -6,15 +6,12 @@ import { requireAssetRecord } from './asset-timeline.js'
 import { EMPTY_HISTORY, appendOperations, getAppliedOperations, redoOperation, undoOperation } from './history.js'
 import { createJoinDeleteHook } from './joined-sessions.js'
 import { buildTimeline } from './timeline.js'
-import { openTimelineSource } from './timeline-source.js'
 
 /**
  * A DraftKey names what the Editor has open: the original, or the Edit `editId`. Each has its own draft.
  *
  * @typedef {{ sessionId: string, editId?: string|null }} DraftKey
  */
-
-export const RENDER_EDIT_TASK = 'render-edit'
 
 const getBaseAsset = ({ sessionId, editId }) => ({ sessionId, kind: editId ? 'edit' : 'original', id: editId ?? sessionId })
 
@@ -34,7 +31,7 @@ function getNextEditTitle (session) {
 }
 
 /** Drafts, saved Edits and their audio. It only ever reads an original. */
-export function createEditor ({ library, mediaStore, tasks, notices, clock, renderer }) {
+export function createEditor ({ library, tasks, notices, clock, renderer }) {
   library.addDeleteHook(createJoinDeleteHook({ library }))
 
   const getBaseRecord = draftKey => requireAssetRecord({ sessions: library.getSessionsById(), asset: getBaseAsset(draftKey) })
@@ -94,7 +91,7 @@ export function createEditor ({ library, mediaStore, tasks, notices, clock, rend
   /** Renders a saved Edit as a task. A failure is only a notice, since the Edit renders again when its file is needed. */
   async function renderInBackground (asset) {
     try {
-      await tasks.run({ kind: RENDER_EDIT_TASK, sessionId: asset.sessionId, label: 'Rendering edit', operation: options => renderer.renderAsset(asset, options) })
+      await tasks.run({ kind: 'render-edit', sessionId: asset.sessionId, label: 'Rendering edit', operation: options => renderer.renderAsset(asset, options) })
     } catch (error) {
       if (!(error instanceof CancelledError)) notices.emit({ tone: 'error', message: `The edit is saved, but its file was not made. ${getUserMessage(error)}` })
     }
@@ -107,8 +104,6 @@ export function createEditor ({ library, mediaStore, tasks, notices, clock, rend
     discardDraft: draftKey => changeDraft(draftKey, () => null),
     saveEdit,
     renderInBackground,
-    /** The AudioSource of a Timeline that is not saved, for previews. */
-    openPreviewSource: timeline => openTimelineSource({ mediaStore, sessions: library.getSessionsById(), timeline }),
     openEditSource: ({ sessionId, id }) => renderer.openSource({ sessionId, kind: 'edit', id }),
     renderEdit: ({ sessionId, id }, options) => renderer.renderAsset({ sessionId, kind: 'edit', id }, options)
   }

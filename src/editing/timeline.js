@@ -17,9 +17,9 @@ import { formatPreciseDuration } from '#app/common/format.js'
  */
 
 /** Audio within this distance (5 ms) of a splice or a fade is ramped, so that it does not click. */
-export const DECLICK_FRAME_COUNT = 240
+const DECLICK_FRAME_COUNT = 240
 
-const MAX_DURATION_HOURS = 24
+export const MAX_TIMELINE_MS = 24 * 3600e3
 
 export const getEndFrame = region => region.startFrame + region.frameCount
 
@@ -109,7 +109,7 @@ function applyFade (timeline, { startFrame, endFrame }, isRising) {
   return addRamp(faded, { isRising: !isRising, startFrame: isRising ? startFrame - DECLICK_FRAME_COUNT : endFrame, frameCount: DECLICK_FRAME_COUNT })
 }
 
-function applyJoin (timeline, operation, sourceSession) {
+export function applyJoin (timeline, operation, sourceSession) {
   if (!sourceSession) throw new UserError('A session that this edit joins is no longer in the library.', { code: 'session-missing' })
   const { startFrame, endFrame } = resolveRange(operation, sourceSession.frameCount)
   const appended = sliceTimeline(createTimeline(sourceSession), startFrame, endFrame)
@@ -123,7 +123,7 @@ function applyJoin (timeline, operation, sourceSession) {
   const joined = overlapFrameCount > 0
     ? concatenateTimelines(timeline, appended, { curve: 'equalPower', rampFrameCount: overlapFrameCount, overlapFrameCount })
     : concatenateTimelines(timeline, appended, { rampFrameCount: DECLICK_FRAME_COUNT, overlapFrameCount })
-  if (convertFramesToMs(joined.frameCount) > MAX_DURATION_HOURS * 3600e3) throw new UserError(`An edit can be up to ${MAX_DURATION_HOURS} hours long. Join a shorter range.`)
+  if (convertFramesToMs(joined.frameCount) > MAX_TIMELINE_MS + 1) throw new UserError('An edit can be up to 24 hours long. Join a shorter range.')
   return joined
 }
 
@@ -171,4 +171,10 @@ export function listSegments ({ frameCount, parts }) {
     endFrame = part.startFrame
   }
   return segments.reverse()
+}
+
+/** What `ops` took out of the original of `session` and of the ranges that they joined. */
+export function getRemovedMs ({ session, ops, timeline }) {
+  const joinedMs = ops.filter(({ type }) => type === 'join').reduce((sum, join) => sum + join.endMs - join.startMs - (join.durationMs ?? 0), 0)
+  return Math.max(0, convertFramesToMs(session.frameCount - timeline.frameCount) + joinedMs)
 }

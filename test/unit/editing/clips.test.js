@@ -3,7 +3,7 @@ import { test } from 'node:test'
 import { unpackFrames } from '#app/audio/pcm.js'
 import { openWavSource } from '#app/audio/wav-file.js'
 import { CancelledError } from '#app/common/errors.js'
-import { LEAD_MS, getClipRange } from '#app/editing/clip-range.js'
+import { getClipRange } from '#app/editing/clip-range.js'
 import { addToneSession, launchEditing } from '#test/support/editing/editing-services.js'
 
 async function openSession () {
@@ -18,17 +18,17 @@ async function openSession () {
 }
 
 test('the default range starts 20 s before a mark', () => {
-  assert.deepEqual(getClipRange({ atMs: 90000, leadMs: LEAD_MS.mark, durationMs: 600000 }), { startMs: 70000, endMs: 100000 })
+  assert.deepEqual(getClipRange({ atMs: 90000, source: 'mark', durationMs: 600000 }), { startMs: 70000, endMs: 100000 })
 })
 
 test('the default range keeps its length at both ends of the session', () => {
-  const ranges = [1000, 599000].map(atMs => getClipRange({ atMs, leadMs: LEAD_MS.mark, durationMs: 600000 }))
+  const ranges = [1000, 599000].map(atMs => getClipRange({ atMs, source: 'mark', durationMs: 600000 }))
 
   assert.deepEqual(ranges, [{ startMs: 0, endMs: 30000 }, { startMs: 570000, endMs: 600000 }])
 })
 
 test('the default range covers a session shorter than it', () => {
-  assert.deepEqual(getClipRange({ atMs: 6000, leadMs: LEAD_MS.mark, durationMs: 8000 }), { startMs: 0, endMs: 8000 })
+  assert.deepEqual(getClipRange({ atMs: 6000, source: 'mark', durationMs: 8000 }), { startMs: 0, endMs: 8000 })
 })
 
 test('a clip is bit-exact between its fades', async () => {
