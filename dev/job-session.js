@@ -11,10 +11,10 @@ async function assertDistinctFiles (inputPath, outputPath) {
 }
 
 /**
- * Calls `operation({ core, session, moveToOutput })` with a temporary library whose one Session links to the WAV at `inputPath`.
+ * Calls `operation({ core, moveToOutput })` with an empty temporary library.
  * `moveToOutput(storePath)` renames a rendered file to `outputPath`, so the library lies on that file's volume.
  */
-export async function runWithSession ({ inputPath, outputPath }, operation) {
+export async function runInJobLibrary ({ inputPath, outputPath }, operation) {
   await fs.access(inputPath, fs.constants.R_OK)
   if (outputPath) await assertDistinctFiles(inputPath, outputPath)
   const parentDirectory = outputPath ? path.dirname(path.resolve(outputPath)) : os.tmpdir()
@@ -22,17 +22,24 @@ export async function runWithSession ({ inputPath, outputPath }, operation) {
   const directory = await fs.mkdtemp(path.join(parentDirectory, '.boothtape-job-'))
   try {
     const core = await launchDiskCore({ directory })
-    const { library, mediaStore } = core
-    const { id, directory: sessionDirectory, audioPath } = library.allocateSession()
-    await mediaStore.createDirectory(sessionDirectory)
+    return await operation({ core, moveToOutput: storePath => fs.rename(core.mediaStore.getAbsolutePath(storePath), outputPath) })
+  } finally {
+    await fs.rm(directory, { recursive: true, force: true })
+  }
+}
+
+/** `runInJobLibrary` with one Session, whose original is a link to the WAV at `inputPath`. `operation` also gets `session`. */
+export function runWithSession ({ inputPath, outputPath }, operation) {
+  return runInJobLibrary({ inputPath, outputPath }, async ({ core, moveToOutput }) => {
+    const { library, mediaStore, clock } = core
+    const { id, directory, audioPath } = library.allocateSession()
+    await mediaStore.createDirectory(directory)
     await fs.symlink(path.resolve(inputPath), mediaStore.getAbsolutePath(audioPath))
 
     const { frameCount } = await openWavSource({ mediaStore, path: audioPath })
     const session = await library.addSession({
-      id, audioPath, frameCount, durationMs: convertFramesToMs(frameCount), title: path.basename(inputPath), createdAt: core.clock.getTimeMs(), source: 'imported', state: 'saved'
+      id, audioPath, frameCount, durationMs: convertFramesToMs(frameCount), title: path.basename(inputPath), createdAt: clock.getTimeMs(), source: 'imported', state: 'saved'
     })
-    return await operation({ core, session, moveToOutput: storePath => fs.rename(mediaStore.getAbsolutePath(storePath), outputPath) })
-  } finally {
-    await fs.rm(directory, { recursive: true, force: true })
-  }
+    return operation({ core, session, moveToOutput })
+  })
 }
