@@ -1,0 +1,37 @@
+import { useEffect, useRef } from 'react'
+import { AccessibilityInfo, Pressable } from 'react-native'
+import FlashMessage from 'react-native-flash-message'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Banner } from '#app/components/common/banner.jsx'
+import { useServices } from '#app/hooks/use-services.js'
+import { PAGE_MARGIN, SPACE } from '#app/styles/tokens.js'
+
+const MIN_DURATION_MS = 3000
+const READING_MS_PER_CHARACTER = 60
+
+/** Shows each notice of the controllers as a flash message. */
+export function NoticeHost () {
+  const { notices } = useServices()
+  const flashMessage = useRef(null)
+
+  useEffect(() => notices.subscribe(({ tone, message }) => {
+    flashMessage.current?.showMessage({
+      tone,
+      message,
+      duration: Math.max(MIN_DURATION_MS, message.length * READING_MS_PER_CHARACTER),
+      dismiss: () => flashMessage.current?.hideMessage()
+    })
+    AccessibilityInfo.announceForAccessibility(message)
+  }), [notices])
+
+  return <FlashMessage ref={flashMessage} position='top' canRegisterAsDefault={false} MessageComponent={NoticeMessage} />
+}
+
+function NoticeMessage ({ message: { tone, message, dismiss } }) {
+  const insets = useSafeAreaInsets()
+  return (
+    <Pressable onPress={dismiss} style={{ marginTop: insets.top + SPACE.sm, marginHorizontal: PAGE_MARGIN }}>
+      <Banner tone={tone} message={message} />
+    </Pressable>
+  )
+}
