@@ -34,9 +34,10 @@ const PROPERTIES_MISSING_ON_HERMES = [
 const restrictImports = (files, patterns) => ({ files, rules: { 'no-restricted-imports': ['error', { patterns }] } })
 
 export default [
-  ...neostandard({ noJsx: false, ignores: ['ios/', 'android/', 'build/', '.dev-data/'] }),
+  ...neostandard({ ignores: ['ios/', 'android/', 'build/', '.dev-data/'] }),
   { ...reactHooks.configs.flat.recommended, files: ['**/*.jsx', 'src/hooks/**', 'src/components/**'] },
-  { files: ['test/pages/**'], languageOptions: { globals: { jest: 'readonly' } } },
+  // Functions are named with a verb and a noun for what they do, also when a prop receives them.
+  { rules: { 'react/jsx-handler-names': 'off' } },
   {
     files: ['src/**', 'index.js'],
     rules: {

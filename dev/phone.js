@@ -1,0 +1,28 @@
+// The entry point of a debug build: the phone's own adapters, with the local emulators and the fake store for the account.
+import 'react-native-get-random-values'
+import { getReactNativePersistence } from 'firebase/auth'
+import { createElement } from 'react'
+import { AppRegistry } from 'react-native'
+import { App } from '#app/app.jsx'
+import { startApplication } from '#app/application.js'
+import { createPhoneDevices } from '#app/device/phone-devices.js'
+import { createAccountPreviewDevices } from './account/create-preview-devices.js'
+import { createFakeNetwork } from './fakes/fake-network.js'
+import { getPorts } from './ports.js'
+
+const ports = getPorts()
+
+function createEmulatorAccountDevices ({ deviceStorage, platform }) {
+  return createAccountPreviewDevices({
+    deviceStorage,
+    platform,
+    ports,
+    network: createFakeNetwork(),
+    devServerUrl: `http://127.0.0.1:${ports.devServer}/phones/debug`,
+    authPersistence: getReactNativePersistence(deviceStorage)
+  })
+}
+
+const application = startApplication(createPhoneDevices(createEmulatorAccountDevices))
+
+AppRegistry.registerComponent('Boothtape', () => () => createElement(App, { application }))
