@@ -10,7 +10,7 @@ export const getAccountDirectory = accountKey => `accounts/${accountKey}`
 export const createAccountStorage = ({ storage, accountKey }) => createScopedStorage({ storage, prefix: `account/${accountKey}/` })
 
 /** The services that every domain builds on. They see only the records and files of `accountKey`. */
-export function createCoreServices ({ store, deviceStorage, mediaStore, accountKey }) {
+export function createCoreServices ({ store, deviceStorage, mediaStore, accountKey, notices = createEmitter() }) {
   const storage = createAccountStorage({ storage: deviceStorage, accountKey })
   const tasks = createTasks({ store })
 
@@ -18,7 +18,7 @@ export function createCoreServices ({ store, deviceStorage, mediaStore, accountK
     accountKey,
     storage,
     /** Emits `{ tone: 'info'|'success'|'error', message }` for a flash message. */
-    notices: createEmitter(),
+    notices,
     temporaryFiles: createTemporaryFiles({ mediaStore }),
     settings: createSettings({ store, storage }),
     library: createLibrary({ store, storage, mediaStore, tasks, accountDirectory: getAccountDirectory(accountKey) }),

@@ -24,6 +24,11 @@ export function findAssetRecord (session, { kind, id }) {
   return kind === 'original' ? session : session?.[LIST_FIELD_BY_KIND[kind]]?.find(record => record.id === id)
 }
 
+export function removeAssetRecord (sessionDraft, { kind, id }) {
+  const field = LIST_FIELD_BY_KIND[kind]
+  sessionDraft[field] = sessionDraft[field].filter(record => record.id !== id)
+}
+
 /** Each Asset of the Session with its `title` and `durationMs`: the original, then Edits, Masters and Clips. */
 export function listAssets (session) {
   const derivedAssets = Object.entries(LIST_FIELD_BY_KIND).flatMap(([kind, field]) =>
