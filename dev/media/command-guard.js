@@ -9,10 +9,10 @@ const PLAIN_OPTIONS = new Set([
 const FILTER_OPTIONS = new Set(['-af', '-vf', '-filter_complex'])
 
 // No format here follows an address in its input. `concat` takes only relative names below its list, unless `-safe` is given.
-const FORMATS = new Set(['wav', 'aiff', 'flac', 'mp3', 'aac', 'ogg', 'mov', 'mp4', 'ipod', 'flv', 's16le', 's24le', 'f32le', 'png_pipe', 'ffmetadata', 'concat'])
+const FORMATS = new Set(['wav', 'aiff', 'flac', 'mp3', 'aac', 'ogg', 'mov', 'mp4', 'ipod', 'flv', 'mulaw', 's16le', 's24le', 'f32le', 'png_pipe', 'ffmetadata', 'concat'])
 // No filter here has an option that names a file.
 const FILTERS = new Set([
-  'aformat', 'apad', 'aresample', 'asplit', 'astats', 'crop', 'drawbox', 'drawgrid', 'format', 'fps', 'gradients', 'lowpass', 'overlay',
+  'aformat', 'apad', 'aresample', 'asplit', 'astats', 'crop', 'drawbox', 'drawgrid', 'format', 'fps', 'gradients', 'highpass', 'lowpass', 'overlay',
   'pad', 'pan', 'scale', 'setparams', 'setpts', 'setsar', 'showwaves', 'split', 'tpad', 'volume'
 ])
 

@@ -5,6 +5,7 @@ import { createH264Args, formatSeconds } from './transcoder.js'
 
 // The seek lands on a keyframe at least this far before the first frame that is needed.
 const SEEK_MARGIN_MS = 500
+const FRAME_START_MARGIN_MS = 2
 
 /**
  * Writes the final MP4: the WAV as AAC, the title and chapters, and optionally a video stream, which is copied.
@@ -25,9 +26,17 @@ export function createMuxArgs ({ audioPath, metadataPath, video, outputPath }) {
 /** The camera's stream with its timestamps moved onto the audio clock. FFmpeg adds the offset before it scales. */
 export function createRetimedVideoInput ({ media, sync: { offsetMs, timeScale } }) {
   return {
-    inputArgs: ['-itsoffset', formatSeconds(offsetMs / timeScale), '-itsscale', timeScale.toFixed(9), ...media.inputArgs],
+    inputArgs: ['-itsoffset', formatSeconds(alignOffset(offsetMs / timeScale, media.video.frameRate)), '-itsscale', timeScale.toFixed(9), ...media.inputArgs],
     streamIndex: media.video.index
   }
+}
+
+// Players built on FFmpeg move the first whole frame to time 0 when a file starts inside a frame, up to one frame early.
+// Starting just before the nearest frame instead halves the error, and gives every player the same timing.
+function alignOffset (offsetMs, frameRate) {
+  if (offsetMs >= 0 || !frameRate) return offsetMs
+  const frameMs = 1000 / frameRate
+  return Math.round(offsetMs / frameMs) * frameMs + FRAME_START_MARGIN_MS
 }
 
 export function createJoinedVideoInput ({ listPath }) {
