@@ -68,7 +68,7 @@ export async function openWavSource ({ mediaStore, path }) {
 
 /**
  * Rewrites the header of a `createWavWriter` file so that it covers every whole frame on disk.
- * It leaves alone a missing file and a valid WAV with another layout, whose audio the header could overwrite.
+ * It leaves alone a missing file and a readable WAV with another layout, whose audio the header could overwrite.
  */
 export async function repairWav ({ mediaStore, path }) {
   const file = await mediaStore.get(path)
@@ -83,5 +83,5 @@ export async function repairWav ({ mediaStore, path }) {
 }
 
 function ignoreInvalidHeader (error) {
-  if (error.code !== 'invalid-wav') throw error
+  if (!(error instanceof UserError)) throw error
 }
