@@ -1,20 +1,19 @@
 import { spawn } from 'node:child_process'
-
-export const STREAM_KEY = 'local-stream-key'
+import { STREAM_KEY, getRtmpUrl } from './rtmp-address.js'
 
 const RESTART_DELAY_MS = 500
 
-export const getRtmpUrl = port => `rtmp://127.0.0.1:${port}/live`
-
-/** Receives one RTMP stream into the FLV file at `outputPath`. `ended` resolves when FFmpeg has exited. */
+/** Receives one RTMP stream into the FLV file at `outputPath`. `opened` resolves when FFmpeg opens the port, and `ended` when it has exited. */
 export function receiveRtmpStream ({ port, outputPath }) {
   const receiver = spawn('ffmpeg', [
-    '-nostdin', '-listen', '1', '-analyzeduration', '500000', '-f', 'flv', '-i', `${getRtmpUrl(port)}/${STREAM_KEY}`,
+    '-nostdin', '-loglevel', 'debug', '-listen', '1', '-analyzeduration', '500000', '-f', 'flv', '-i', `${getRtmpUrl(port)}/${STREAM_KEY}`,
     '-c', 'copy', '-flush_packets', '1', '-y', '-f', 'flv', outputPath
-  ], { stdio: 'ignore' })
+  ], { stdio: ['ignore', 'ignore', 'pipe'] })
   const ended = new Promise(resolve => receiver.on('close', resolve).on('error', resolve))
+  const opened = new Promise(resolve => receiver.stderr.on('data', text => { if (text.includes('for reading')) resolve() }))
 
   return {
+    opened,
     ended,
     async kill () {
       receiver.kill('SIGKILL')

@@ -1,6 +1,6 @@
 import path from 'node:path'
 import express from 'express'
-import { STREAM_KEY, getRtmpUrl } from './rtmp-receiver.js'
+import { STREAM_KEY, getRtmpUrl } from './rtmp-address.js'
 
 const PROCESSING_MS = 1000
 

@@ -1,0 +1,3 @@
+export const STREAM_KEY = 'local-stream-key'
+
+export const getRtmpUrl = port => `rtmp://127.0.0.1:${port}/live`
