@@ -9,6 +9,7 @@ const SILENT_AMPLITUDE = 10 ** (-60 / 20)
 
 // Two bars at club tempo: long enough to average out the beat.
 const STEP_WINDOW_S = 4
+const MIN_TAIL_S = 2
 const CONTEXT_RADIUS_S = 120
 const MIN_BASS_RISE_DB = 6
 const MAX_BASS_BELOW_CONTEXT_DB = 8
@@ -67,7 +68,7 @@ function isStartOfMusic (mix, atS) {
 /** The time within `radiusS` of `centerS` at which the envelope steps up the most. */
 function findSteepestRise (envelope, { centerS, radiusS, hopS }) {
   let best = { atS: centerS, step: -Infinity }
-  for (let atS = Math.max(STEP_WINDOW_S, centerS - radiusS); atS <= centerS + radiusS; atS += hopS) {
+  for (let atS = Math.max(STEP_WINDOW_S, centerS - radiusS); atS <= Math.min(centerS + radiusS, envelope.durationS - MIN_TAIL_S); atS += hopS) {
     const step = envelope.getMean(atS, atS + STEP_WINDOW_S) - envelope.getMean(atS - STEP_WINDOW_S, atS)
     if (step > best.step) best = { atS, step }
   }
@@ -76,7 +77,8 @@ function findSteepestRise (envelope, { centerS, radiusS, hopS }) {
 
 /** A drop at `atS` if the bass comes in there, stays, and is about as strong as the music around it gets. */
 function scoreDrop ({ mix, bass }, atS) {
-  const sustainedBass = Math.min(bass.getMean(atS, atS + STEP_WINDOW_S), bass.getMean(atS + STEP_WINDOW_S, atS + 2 * STEP_WINDOW_S))
+  const laterS = Math.min(atS + STEP_WINDOW_S, bass.durationS - MIN_TAIL_S)
+  const sustainedBass = Math.min(bass.getMean(atS, atS + STEP_WINDOW_S), bass.getMean(laterS, laterS + STEP_WINDOW_S))
   const riseDb = getRatioDb(sustainedBass, bass.getMean(atS - STEP_WINDOW_S, atS))
   if (riseDb < MIN_BASS_RISE_DB || getRatioDb(sustainedBass, mix.getMean(atS, atS + STEP_WINDOW_S)) < -MAX_BASS_BELOW_MIX_DB) return null
 
@@ -92,7 +94,7 @@ function scoreDrop ({ mix, bass }, atS) {
 function findDrops ({ mix, bass }) {
   const minRiseRatio = 10 ** (MIN_BASS_RISE_DB / 20)
   const drops = []
-  for (let scanS = STEP_WINDOW_S; scanS + STEP_WINDOW_S <= bass.durationS; scanS++) {
+  for (let scanS = STEP_WINDOW_S; scanS + MIN_TAIL_S <= bass.durationS; scanS++) {
     const bassAfter = bass.getMean(scanS, scanS + STEP_WINDOW_S)
     if (bassAfter < SILENT_AMPLITUDE || bassAfter < minRiseRatio * bass.getMean(scanS - STEP_WINDOW_S, scanS)) continue
 
@@ -104,21 +106,26 @@ function findDrops ({ mix, bass }) {
   return drops
 }
 
-/** The starts of passages that rise above what came before and stay about as loud as the music around them. */
+/** A peak at `atS` if the level rises above what came before and stays about as loud as the music around it. */
+function scorePeak (mix, { atS, typicalAmplitude }) {
+  const middleS = atS + PEAK_WINDOW_S / 2
+  const sustainedAmplitude = Math.min(mix.getMean(atS, middleS), mix.getMean(middleS, atS + PEAK_WINDOW_S))
+  const riseDb = getRatioDb(sustainedAmplitude, mix.getMean(atS - PEAK_WINDOW_S, atS))
+  if (riseDb < MIN_PEAK_RISE_DB) return null
+
+  const excessDb = getRatioDb(sustainedAmplitude, typicalAmplitude)
+  if (excessDb < -MAX_PEAK_BELOW_CONTEXT_DB || riseDb + excessDb < MIN_PEAK_PROMINENCE_DB || isStartOfMusic(mix, atS)) return null
+  return { atS, kind: 'peak', strength: 0.2 + 0.4 * getFraction(riseDb + excessDb, MIN_PEAK_PROMINENCE_DB, 15) }
+}
+
 function findPeaks ({ mix }) {
-  const halfWindowS = PEAK_WINDOW_S / 2
   const peaks = []
   let typicalAmplitude = 0
   for (let scanS = 0; scanS + PEAK_WINDOW_S <= mix.durationS; scanS += STEP_WINDOW_S) {
     if (scanS % 60 === 0) typicalAmplitude = getTypicalAmplitude(mix, { ...getContextRange(scanS + 30), quantile: 0.5 })
-    const sustainedAmplitude = Math.min(mix.getMean(scanS, scanS + halfWindowS), mix.getMean(scanS + halfWindowS, scanS + PEAK_WINDOW_S))
-    const riseDb = getRatioDb(sustainedAmplitude, mix.getMean(scanS - PEAK_WINDOW_S, scanS))
-    if (scanS < PEAK_WINDOW_S || riseDb < MIN_PEAK_RISE_DB) continue
-
-    const excessDb = getRatioDb(sustainedAmplitude, typicalAmplitude)
-    if (excessDb < -MAX_PEAK_BELOW_CONTEXT_DB || riseDb + excessDb < MIN_PEAK_PROMINENCE_DB) continue
-    const atS = findSteepestRise(mix, { centerS: scanS, radiusS: halfWindowS, hopS: 0.5 })
-    if (!isStartOfMusic(mix, atS)) peaks.push({ atS, kind: 'peak', strength: 0.2 + 0.4 * getFraction(riseDb + excessDb, MIN_PEAK_PROMINENCE_DB, 15) })
+    if (scanS < PEAK_WINDOW_S || !scorePeak(mix, { atS: scanS, typicalAmplitude })) continue
+    const peak = scorePeak(mix, { atS: findSteepestRise(mix, { centerS: scanS, radiusS: PEAK_WINDOW_S / 2, hopS: 0.5 }), typicalAmplitude })
+    if (peak) peaks.push(peak)
   }
   return peaks
 }

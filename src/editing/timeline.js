@@ -36,23 +36,26 @@ export function listActiveRamps (layer) {
   )
 }
 
+// Every Operation copies most Regions, and an object spread is several times slower on Hermes.
+function copyRegion ({ sessionId, ramps }, sourceStartFrame, startFrame, frameCount) {
+  return ramps ? { sessionId, sourceStartFrame, startFrame, frameCount, ramps } : { sessionId, sourceStartFrame, startFrame, frameCount }
+}
+
 /** The portions of `regions` between the two frames, repositioned so that `startFrame` becomes 0. */
 export function sliceRegions (regions, startFrame, endFrame) {
-  return regions
-    .filter(region => Math.max(region.startFrame, startFrame) < Math.min(getEndFrame(region), endFrame))
-    .map(region => {
-      const firstFrame = Math.max(region.startFrame, startFrame)
-      return {
-        ...region,
-        sourceStartFrame: region.sourceStartFrame + firstFrame - region.startFrame,
-        startFrame: firstFrame - startFrame,
-        frameCount: Math.min(getEndFrame(region), endFrame) - firstFrame
-      }
-    })
+  const slices = []
+  regions.forEach(region => {
+    const regionEndFrame = region.startFrame + region.frameCount
+    if (region.startFrame >= endFrame || regionEndFrame <= startFrame || startFrame === endFrame) return
+    const firstFrame = region.startFrame > startFrame ? region.startFrame : startFrame
+    const frameCount = (regionEndFrame < endFrame ? regionEndFrame : endFrame) - firstFrame
+    slices.push(copyRegion(region, region.sourceStartFrame + firstFrame - region.startFrame, firstFrame - startFrame, frameCount))
+  })
+  return slices
 }
 
 function shiftRegions (regions, offsetFrames) {
-  return regions.map(region => ({ ...region, startFrame: region.startFrame + offsetFrames }))
+  return regions.map(region => copyRegion(region, region.sourceStartFrame, region.startFrame + offsetFrames, region.frameCount))
 }
 
 function sliceTimeline ({ parts, layers }, startFrame, endFrame) {
@@ -156,9 +159,28 @@ function applyOperation (timeline, operation, { sessions, sessionId }) {
   }
 }
 
+// Building takes time quadratic in the Operation count, and each edit step builds again. Operations and originals never change,
+// so every few Operations the result is kept for as long as that Operation object lives.
+const CHECKPOINT_INTERVAL = 5
+const checkpointsByOperation = new WeakMap()
+
+function findCheckpoint ({ session, ops }) {
+  for (let count = ops.length - ops.length % CHECKPOINT_INTERVAL; count > 0; count -= CHECKPOINT_INTERVAL) {
+    const checkpoint = checkpointsByOperation.get(ops[count - 1])
+    if (checkpoint?.sessionId === session.id && checkpoint.ops.length === count && checkpoint.ops.every((operation, index) => operation === ops[index])) return checkpoint
+  }
+  return { ops: [], timeline: createTimeline(session) }
+}
+
 /** Applies `ops` in order to the original of `sessionId`. Throws a UserError for an invalid Operation. */
 export function buildTimeline ({ sessions, sessionId, ops }) {
-  return ops.reduce((timeline, operation) => applyOperation(timeline, operation, { sessions, sessionId }), createTimeline(sessions[sessionId]))
+  const checkpoint = findCheckpoint({ session: sessions[sessionId], ops })
+  let { timeline } = checkpoint
+  for (let count = checkpoint.ops.length + 1; count <= ops.length; count++) {
+    timeline = applyOperation(timeline, ops[count - 1], { sessions, sessionId })
+    if (count % CHECKPOINT_INTERVAL === 0) checkpointsByOperation.set(ops[count - 1], { sessionId, ops: ops.slice(0, count), timeline })
+  }
+  return timeline
 }
 
 /** The parts without overlap, in order, covering the whole Timeline. A joined part takes over where its crossfade starts. */

@@ -28,7 +28,7 @@ import { useServices } from '#app/hooks/use-services.js'
 import { SPACE } from '#app/styles/tokens.js'
 
 // The height of everything but the waveform, at the default text size.
-const CONTROLS_HEIGHT = 640
+const CONTROLS_HEIGHT = 632
 
 export function EditorPage ({ session }) {
   const [searchParams] = useSearchParams()

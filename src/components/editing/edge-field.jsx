@@ -11,7 +11,7 @@ import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { useServices } from '#app/hooks/use-services.js'
 import { createThemedStyles } from '#app/styles/theme.js'
-import { TOUCH_TARGET } from '#app/styles/tokens.js'
+import { SPACE, TOUCH_TARGET } from '#app/styles/tokens.js'
 import { parseTime } from '#app/tracklist/parse-time.js'
 
 const MIN_FIELD_WIDTH = 160
@@ -37,10 +37,10 @@ export function EdgeField ({ label, atMs, durationMs, stepMs, positionMs, onStep
 
   return (
     <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * Math.max(1, fontScale) }]}>
-      <Row isSpread style={styles.heading}>
+      <Row style={styles.heading}>
         <Text variant='label'>{label}</Text>
         <Touchable label={`Set ${name} at playhead`} hitSlop={{ top: 16 }} onPress={() => onJump(positionMs.get())} style={styles.playheadAction}>
-          <Text variant='label' tone='text'>At playhead</Text>
+          <Text variant='label' tone='text' style={styles.link}>Set here</Text>
         </Touchable>
       </Row>
       <View style={styles.frame}>
@@ -89,8 +89,9 @@ function RepeatButton ({ icon, label, onStep }) {
 
 const useStyles = createThemedStyles(colors => ({
   field: { flexGrow: 1, maxWidth: '100%' },
-  heading: { minHeight: 28 },
-  playheadAction: { minHeight: 28, justifyContent: 'center' },
+  heading: { gap: 0 },
+  playheadAction: { minHeight: 28, justifyContent: 'center', paddingHorizontal: SPACE.md },
+  link: { textDecorationLine: 'underline' },
   frame: { flexDirection: 'row', alignItems: 'center', minHeight: 52, borderWidth: 1, borderColor: colors.border },
   value: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' }
 }))

@@ -101,7 +101,7 @@ function JoinForm ({ source, timeline, onJoin, onBack }) {
       <TransportRow
         playback={playback}
         subject='the join'
-        caption={`Plays the join. The edit becomes ${formatDuration(convertFramesToMs(joinedTimeline.frameCount))} long.`}
+        caption={`Hear the join.\nNew length: ${formatDuration(convertFramesToMs(joinedTimeline.frameCount))}`}
         onToggle={() => playback.togglePlayback(range.startMs - PRE_ROLL_MS)}
       />
       <ButtonRow>

@@ -30,8 +30,8 @@ export const TimelineOverview = memo(function TimelineOverview ({ timeline, dura
       opacity: spanMs.get() < durationMs ? 1 : 0,
       transform: [{ translateX: Math.min(startMs.get() / durationMs * width, width - windowWidth) }]
     }
-  }, [startMs, spanMs, durationMs, width])
-  const playheadStyle = useAnimatedStyle(() => ({ transform: [{ translateX: playheadMs.get() / durationMs * (width - 1) }] }), [playheadMs, durationMs, width])
+  })
+  const playheadStyle = useAnimatedStyle(() => ({ transform: [{ translateX: playheadMs.get() / durationMs * (width - 1) }] }))
 
   return (
     <GestureDetector gesture={gesture}>
@@ -46,6 +46,6 @@ export const TimelineOverview = memo(function TimelineOverview ({ timeline, dura
 
 const useStyles = createThemedStyles(colors => ({
   overview: { height: TOUCH_TARGET, justifyContent: 'center', overflow: 'hidden' },
-  window: { position: 'absolute', height: '100%', borderWidth: 1, borderColor: colors.text, backgroundColor: colors.pressed },
+  window: { position: 'absolute', height: '100%', borderWidth: 1, borderColor: colors.text },
   playhead: { position: 'absolute', width: 1, height: '100%', backgroundColor: colors.text }
 }))

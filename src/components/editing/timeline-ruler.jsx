@@ -9,7 +9,7 @@ import { MAX_FONT_SCALE, SPACE, TEXT_STYLES } from '#app/styles/tokens.js'
 import { convertTimeToX } from './timeline-geometry.js'
 
 const CHARACTER_WIDTH = 7.6
-const MIN_TICK_SPACING = 76
+const MIN_TICK_SPACING = 68
 
 export const TimelineRuler = memo(function TimelineRuler ({ view, drawnViewport, durationMs, width }) {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE.text)
@@ -29,7 +29,7 @@ function Tick ({ atMs, label, view: { startMs, spanMs }, width, fontScale }) {
   const position = useAnimatedStyle(() => {
     const x = convertTimeToX({ atMs, startMs: startMs.get(), spanMs: spanMs.get(), width })
     return { opacity: x > -1 && x + labelWidth <= width ? 1 : 0, transform: [{ translateX: x }] }
-  }, [atMs, startMs, spanMs, width, labelWidth])
+  })
 
   return <Animated.View style={[styles.tick, position]}><Text variant='label'>{label}</Text></Animated.View>
 }

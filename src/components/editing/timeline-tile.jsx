@@ -41,7 +41,7 @@ function TileContent ({ tile, timeline, marks, view: { startMs, spanMs }, width,
   const transform = useAnimatedStyle(() => {
     const centerX = convertTimeToX({ atMs: tileStartMs + tileSpanMs / 2, startMs: startMs.get(), spanMs: spanMs.get(), width })
     return { transform: [{ translateX: centerX - tileWidth / 2 }, { scaleX: tileSpanMs / spanMs.get() * width / Math.max(1, tileWidth) }] }
-  }, [tileStartMs, tileSpanMs, startMs, spanMs, width, tileWidth])
+  })
 
   return (
     <Animated.View style={[styles.tile, { width: tileWidth }, transform]}>
@@ -56,6 +56,6 @@ const useStyles = createThemedStyles(colors => ({
   placeholder: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.xxl },
   message: { textAlign: 'center' },
   tile: { position: 'absolute', height: '100%' },
-  splice: { position: 'absolute', width: 5, height: '100%', marginLeft: -2.5, borderLeftWidth: 2, borderRightWidth: 2, borderColor: colors.surface, backgroundColor: colors.warning },
+  splice: { position: 'absolute', width: 6, height: '100%', marginLeft: -3, borderLeftWidth: 2, borderRightWidth: 2, borderColor: colors.surface, backgroundColor: colors.warning },
   flags: { position: 'absolute', width: '100%' }
 }))

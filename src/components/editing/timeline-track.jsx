@@ -34,17 +34,17 @@ export function TimelineTrack ({ view, selection, limits, playback, playheadMs, 
     const viewport = view.getViewport()
     if (!isPlaying || draggedHandle.get() || previousMs === null || !isTimeVisible(viewport, previousMs) || isTimeVisible(viewport, atMs)) return
     view.setViewport(anchorViewport({ anchorMs: atMs, anchorFraction: FOLLOW_FRACTION, spanMs: viewport.spanMs }, durationMs))
-  }, [playheadMs, view, draggedHandle, isPlaying, durationMs])
+  })
 
   const selectionStyle = useAnimatedStyle(() => {
     const getX = atMs => clampNumber(convertTimeToX({ atMs, startMs: startMs.get(), spanMs: spanMs.get(), width }), -2, width + 2)
     const startX = getX(shownSelection.get().startMs)
     return { width: getX(shownSelection.get().endMs) - startX, transform: [{ translateX: startX }] }
-  }, [shownSelection, startMs, spanMs, width])
+  })
   const playheadStyle = useAnimatedStyle(() => {
     const x = convertTimeToX({ atMs: playheadMs.get(), startMs: startMs.get(), spanMs: spanMs.get(), width })
     return { transform: [{ translateX: clampNumber(x - PLAYHEAD_WIDTH / 2, -10, width + 10) }] }
-  }, [playheadMs, startMs, spanMs, width])
+  })
 
   const seekByStep = direction => seekTo(clampNumber(Math.round(positionMs.get() + direction * spanMs.get() / ACCESSIBILITY_STEP_COUNT), 0, durationMs))
   const accessibilityProps = createAdjustableProps({
@@ -72,7 +72,7 @@ function Handle ({ edge, shownSelection, startMs, spanMs, width }) {
   const position = useAnimatedStyle(() => {
     const { x, isVisible } = getHandleX({ selection: shownSelection.get(), edge, startMs: startMs.get(), spanMs: spanMs.get(), width })
     return { opacity: isVisible ? 1 : 0.6, transform: [{ translateX: x - HANDLE_SIZE.width / 2 }] }
-  }, [edge, shownSelection, startMs, spanMs, width])
+  })
 
   return <Animated.View style={[styles.handle, position]}><View style={styles.grip} /></Animated.View>
 }

@@ -41,7 +41,7 @@ export function useViewport ({ durationMs, initialRange }) {
     if (!isRedrawNeeded({ ...current, drawnViewport: requestedViewport.get() })) return
     requestedViewport.set(current.viewport)
     scheduleOnRN(setDrawnViewport, current.viewport)
-  }, [startMs, spanMs, isPinching, requestedViewport])
+  })
 
   // A view of the whole timeline stays whole when an operation changes its length.
   const previousDurationMs = useRef(durationMs)

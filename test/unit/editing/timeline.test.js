@@ -75,6 +75,14 @@ test('repeated cuts at one splice keep the layer count bounded', () => {
   assert.ok(layers.length <= 4)
 })
 
+test('a build that shares its last operation with an earlier build uses its own earlier operations', () => {
+  const createCuts = lengthMs => Array.from({ length: 4 }, () => ({ type: 'cut', startMs: 0, endMs: lengthMs }))
+  const sharedCut = { type: 'cut', startMs: 0, endMs: 100 }
+  buildSessionTimeline([...createCuts(100), sharedCut])
+
+  assert.equal(buildSessionTimeline([...createCuts(200), sharedCut]).frameCount, 3100 * 48)
+})
+
 test('a source shorter than its record rejects the read', async () => {
   const sourcesBySessionId = { a: { readFrames: async () => new Uint8Array(6) } }
 
