@@ -12,7 +12,7 @@
  * @typedef {{ topic: string, text: string }} GuideStep
  */
 
-const BEFORE_MASTER = 'This output comes before the master level, so the master knob will not change your recording.'
+const BEFORE_MASTER = 'The RECORD output comes before the master level, so the master knob will not change your recording.'
 const NO_USB = 'This mixer has no USB audio, so an interface is the only way in.'
 
 /** The way in that works with every mixer and every phone. */
@@ -75,7 +75,7 @@ export const XONE_MODELS = [
   defineInterfaceModel({
     id: 'xone-23c',
     name: 'Xone:23C',
-    recordOutputNote: 'The master knob may affect this output, so set it first.',
+    recordOutputNote: 'The master knob may affect the RECORD output, so set it first.',
     caveat: 'This mixer has a USB port, but whether it sends the mix to a phone is not confirmed.'
   }),
   defineInterfaceModel({

@@ -41,7 +41,7 @@ function Guide ({ model }) {
     <Page title={model.name} footer={<ModelButtons model={model} />}>
       <Panel>
         <Row canWrap>
-          <Badge label={needsInterface ? 'Needs an interface' : 'No interface needed'} tone={needsInterface ? 'warning' : 'success'} />
+          <Badge label={needsInterface ? 'Needs an interface' : 'Should work over USB'} tone={needsInterface ? 'warning' : 'success'} />
           {model.tested && <Badge label='Reference model' />}
         </Row>
         <ConnectionDiagram kind={kind} portLabel={`MIX ON ${mixPair}`} />

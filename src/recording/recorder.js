@@ -6,7 +6,6 @@ import { createObservable } from '#app/common/observable.js'
 import { captureEnded, endingAcknowledged, recordingEnded, recordingStarted, selectInput } from '#app/store/recording-slice.js'
 import { selectSettings } from '#app/store/settings-slice.js'
 import { startCapture } from './capture.js'
-import { END_REASONS } from './messages.js'
 import { closeSession, createDefaultTitle, createNextPartTitle, describeLength } from './recorded-session.js'
 import { assertCanStart, selectStartBlocker } from './start-blocker.js'
 
@@ -117,7 +116,6 @@ export function createRecorder ({ store, clock, mediaStore, library, notices, pl
     keepAwake.deactivate()
     backgroundService.stop().catch(() => {})
     haptics.trigger(endReason === 'stopped' ? 'notificationSuccess' : 'notificationError')
-    if (endReason !== 'stopped') notices.emit({ tone: 'error', message: `Recording stopped. ${END_REASONS[endReason].title}.` })
     events.emit({ type: 'ended', sessionId, state: library.getSession(sessionId).state })
     return sessionId
   }

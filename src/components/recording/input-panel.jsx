@@ -21,7 +21,7 @@ const SIGNAL_LABELS = {
   none: { text: 'No signal', tone: 'muted' }
 }
 
-const formatLevel = levelDb => levelDb > FLOOR_DB ? levelDb.toFixed(1).replace('-0.0', '0.0') : '--.-'
+const formatLevel = levelDb => levelDb > FLOOR_DB ? levelDb.toFixed(1).replace('-0.0', '0.0') : '---.-'
 const formatPeak = readings => formatLevel(readings.peakDb)
 const formatRms = readings => formatLevel(readings.rmsDb)
 
@@ -70,10 +70,10 @@ export function InputPanel ({ hasFigures }) {
       {hasFigures && (
         <Row isSpread canWrap>
           <Figure label='Peak' unit='dB'>
-            <LiveText label='Peak level' variant='figure' observable={readings} formatValue={formatPeak} characterCount={5} />
+            <LiveText label='Peak level' variant='figure' align='right' observable={readings} formatValue={formatPeak} characterCount={5} />
           </Figure>
           <Figure label='RMS' unit='dB'>
-            <LiveText label='RMS level' variant='figure' observable={readings} formatValue={formatRms} characterCount={5} />
+            <LiveText label='RMS level' variant='figure' align='right' observable={readings} formatValue={formatRms} characterCount={5} />
           </Figure>
           <Row accessible aria-label={isClipping ? 'Clipping' : 'Not clipping'}>
             <Badge label='Clip' tone={isClipping ? 'accent' : 'muted'} />

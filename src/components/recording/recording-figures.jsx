@@ -11,7 +11,7 @@ import { useEverySecond } from './use-every-second.js'
 
 const MAX_SHOWN_MINUTES = 180
 
-const formatLoudness = integratedLufs => integratedLufs?.toFixed(1) ?? '--.-'
+const formatLoudness = integratedLufs => integratedLufs?.toFixed(1) ?? '---.-'
 
 function selectSpaceFigure (state) {
   const remainingMs = selectRemainingMs(state)
