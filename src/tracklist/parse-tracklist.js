@@ -19,9 +19,17 @@ import { sortTracks } from './track-order.js'
  */
 
 const MAX_SIZE_MB = 5
+// Parsing blocks the JavaScript thread, and 5 MB of short lines would take most of a minute on Hermes.
+const MAX_LINE_COUNT = 50000
 
 function assertSize (sizeBytes) {
   if (sizeBytes > MAX_SIZE_MB * 1e6) throw new UserError(`That is over ${MAX_SIZE_MB} MB, too large for a tracklist. Export only the one set.`)
+}
+
+function assertLineCount (text) {
+  if (['\n', '\r'].some(lineEnd => text.split(lineEnd, MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT)) {
+    throw new UserError(`That has over ${MAX_LINE_COUNT} lines, too many for a tracklist. Export only the one set.`)
+  }
 }
 
 function normalizeWhitespace (text) {
@@ -40,6 +48,7 @@ function parseByContent (text) {
 /** Returns a ParsedTracklist, or throws a UserError. */
 export function parseTracklist (text) {
   assertSize(text.length)
+  assertLineCount(text)
   const result = parseByContent(normalizeWhitespace(text))
   if (result.entries.length > MAX_TRACK_COUNT) {
     throw new UserError(`This list has ${result.entries.length} tracks, and a tracklist holds up to ${MAX_TRACK_COUNT}. Export only the one set.`)

@@ -8,29 +8,36 @@ import { insertTrack, replaceTrack } from './track-order.js'
 const createManualTrack = ({ id = createId(), atMs, artist, title }) => ({ id, atMs, artist, title, source: 'manual', confidence: null, externalId: null })
 
 // An exported list has whole seconds, so its rows differ from the originals by less than one.
-const isSameRow = (first, second) => hasSameName(first, second) && (second.atMs === null || (first.atMs !== null && Math.abs(first.atMs - second.atMs) < 1000))
+const isSameRow = (first, second) => hasSameName(first, second) && (first.atMs === null || second.atMs === null || Math.abs(first.atMs - second.atMs) < 1000)
 
 function assertTrackCount (tracks) {
   if (tracks.length > MAX_TRACK_COUNT) throw new UserError(`A tracklist holds up to ${MAX_TRACK_COUNT} tracks. Delete some first.`)
 }
 
-/** Rows without a time stay directly behind the imported row that precedes them. */
+/** An imported row that is already there can only supply a missing time. A new row without a time follows its predecessor. */
 function mergeTracks (tracks, importedTracks) {
-  const existingTracks = [...tracks]
-  let previousTrack = null
+  const unmatchedTracks = new Set(tracks)
+  let previousId = null
+  const findIndex = id => tracks.findIndex(track => track.id === id)
+
   for (const track of importedTracks) {
-    const existingTrack = existingTracks.find(other => isSameRow(other, track))
-    if (!existingTrack && track.atMs === null && previousTrack) tracks.splice(tracks.indexOf(previousTrack) + 1, 0, track)
-    else if (!existingTrack) insertTrack(tracks, track)
-    previousTrack = existingTrack ?? track
+    const match = [...unmatchedTracks].find(other => isSameRow(other, track))
+    unmatchedTracks.delete(match)
+    if (match) replaceTrack(tracks, findIndex(match.id), { ...match, atMs: match.atMs ?? track.atMs })
+    else if (track.atMs === null && previousId) tracks.splice(findIndex(previousId) + 1, 0, track)
+    else insertTrack(tracks, track)
+    previousId = (match ?? track).id
   }
 }
 
 /** Changes the tracks of a Session. Every change can be repeated after a failed save without adding a row twice. */
 export function createTracklists ({ library, mediaStore, temporaryFiles, mediaPicker }) {
+  // A plain copy, because searching an Immer draft for each imported row is slow.
   const updateTracks = (sessionId, changeTracks) => library.updateSession(sessionId, session => {
-    changeTracks(session.tracks)
-    assertTrackCount(session.tracks)
+    const tracks = [...library.getSession(sessionId).tracks]
+    changeTracks(tracks)
+    assertTrackCount(tracks)
+    session.tracks = tracks
   })
 
   /** Adds the row, or changes the row that has this `id`. The values come from `readTrackInput`. */

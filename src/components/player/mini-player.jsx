@@ -9,12 +9,12 @@ import { Panel } from '#app/components/common/panel.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
 import { useServices } from '#app/hooks/use-services.js'
-import { findAssetRecord } from '#app/library/assets.js'
 import { paths } from '#app/paths.js'
 import { selectCurrentTrack, selectPlayer, selectPlayerSession } from '#app/store/player-slice.js'
 import { PAGE_MARGIN, SPACE, TOUCH_TARGET } from '#app/styles/tokens.js'
 import { getTrackTitle } from '#app/tracklist/format-tracklist.js'
 import { PlayerButton } from './player-button.jsx'
+import { getVersionTitle } from './version-title.js'
 
 export function MiniPlayer () {
   const { player } = useServices()
@@ -25,7 +25,6 @@ export function MiniPlayer () {
   if (!session) return null
 
   const title = track ? getTrackTitle(track) : session.title
-  const versionTitle = asset.kind === 'original' ? 'Original' : findAssetRecord(session, asset)?.title
 
   return (
     <Panel style={styles.bar}>
@@ -33,7 +32,7 @@ export function MiniPlayer () {
       <Touchable label={`Open player: ${title}`} onPress={() => navigate(paths.player)} style={styles.summary}>
         <View style={styles.names}>
           <Text numberOfLines={1}>{title}</Text>
-          <Text variant='caption' numberOfLines={1}>{track ? session.title : versionTitle}</Text>
+          <Text variant='caption' numberOfLines={1}>{track ? session.title : getVersionTitle(session, asset)}</Text>
         </View>
         <LiveText
           label='Position'
@@ -51,7 +50,7 @@ export function MiniPlayer () {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0, paddingHorizontal: PAGE_MARGIN, borderLeftWidth: 0, borderRightWidth: 0, borderBottomWidth: 0 },
+  bar: { flexDirection: 'row', alignItems: 'center', padding: 0, paddingLeft: PAGE_MARGIN, paddingRight: PAGE_MARGIN, borderLeftWidth: 0, borderRightWidth: 0, borderBottomWidth: 0 },
   summary: { flex: 1, minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
   names: { flex: 1 },
   close: { marginHorizontal: -SPACE.md }

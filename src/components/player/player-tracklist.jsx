@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSelector } from 'react-redux'
@@ -13,7 +13,10 @@ import { paths } from '#app/paths.js'
 import { selectPlayer, selectPlayerCues } from '#app/store/player-slice.js'
 import { SPACE } from '#app/styles/tokens.js'
 
-/** With `isScrollable`, it scrolls by itself and keeps the current track in view. */
+// The legend and the borders of a Section.
+const SECTION_FRAME_HEIGHT = 20
+
+/** With `isScrollable`, it fills the rest of the page, scrolls inside its frame and keeps the current track in view. */
 export function PlayerTracklist ({ asset, isScrollable }) {
   const { player } = useServices()
   const navigate = useNavigate()
@@ -21,19 +24,23 @@ export function PlayerTracklist ({ asset, isScrollable }) {
   const trackIndex = useSelector(state => selectPlayer(state).trackIndex)
   const jump = useAction(atMs => player.playAsset(asset, { atMs }))
   const { scrollView, setRowTop } = useCurrentRowScroll(trackIndex)
+  const [height, setHeight] = useState(0)
   const openTracklist = () => navigate(paths.tracklist(asset.sessionId))
 
-  const section = (
-    <Section title='Tracklist' action={tracks.length > 0 && { label: 'Edit', accessibilityLabel: 'Edit tracklist', onPress: openTracklist }}>
-      {tracks.map((track, index) => (
-        <View key={track.id} onLayout={event => setRowTop(index, event.nativeEvent.layout.y)}>
-          <TrackRow track={track} isCurrent={index === trackIndex} onPress={track.atMs === null ? undefined : () => jump.run(track.atMs)} />
-        </View>
-      ))}
-      {tracks.length === 0 && <ListRow icon={ListMusic} title='Add a tracklist' subtitle='Then jump from track to track, also in the car.' hasChevron onPress={openTracklist} />}
-    </Section>
+  const rows = tracks.map((track, index) => (
+    <View key={track.id} onLayout={event => setRowTop(index, event.nativeEvent.layout.y)}>
+      <TrackRow track={track} isCurrent={index === trackIndex} onPress={track.atMs === null ? undefined : () => jump.run(track.atMs)} />
+    </View>
+  ))
+
+  return (
+    <View style={isScrollable && styles.remainingSpace} onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+      <Section title='Tracklist' action={tracks.length > 0 && { label: 'Edit', accessibilityLabel: 'Edit tracklist', onPress: openTracklist }}>
+        {isScrollable ? <ScrollView ref={scrollView} style={{ maxHeight: Math.max(0, height - SECTION_FRAME_HEIGHT) }}>{rows}</ScrollView> : rows}
+        {tracks.length === 0 && <ListRow icon={ListMusic} title='Add a tracklist' subtitle='Then jump from track to track, also in the car.' hasChevron onPress={openTracklist} />}
+      </Section>
+    </View>
   )
-  return isScrollable ? <ScrollView ref={scrollView} contentContainerStyle={styles.content}>{section}</ScrollView> : section
 }
 
 /** Scrolls so that the row before the current one is at the top. */
@@ -56,5 +63,5 @@ function useCurrentRowScroll (trackIndex) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: SPACE.lg }
+  remainingSpace: { flex: 1, marginBottom: SPACE.sm }
 })

@@ -1,7 +1,9 @@
 import { StyleSheet, View, useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
+import { formatDateTime } from '#app/common/format.js'
 import { Column } from '#app/components/common/stack.jsx'
 import { Text } from '#app/components/common/text.jsx'
+import { useServices } from '#app/hooks/use-services.js'
 import { selectCurrentTrack, selectPlayer, selectPlayerCues } from '#app/store/player-slice.js'
 import { MAX_FONT_SCALE, PAGE_MARGIN, TEXT_STYLES } from '#app/styles/tokens.js'
 import { getTrackTitle } from '#app/tracklist/format-tracklist.js'
@@ -12,6 +14,7 @@ const measureDisplayWidth = text => [...text].reduce((width, character) => width
 
 /** The current track. Its height is the same for every title, so that the controls stay under the thumb. */
 export function TrackHeading ({ session }) {
+  const { clock } = useServices()
   const { width, fontScale } = useWindowDimensions()
   const track = useSelector(selectCurrentTrack)
   const trackIndex = useSelector(state => selectPlayer(state).trackIndex)
@@ -30,7 +33,7 @@ export function TrackHeading ({ session }) {
       <View style={[styles.title, { height: 2 * TEXT_STYLES.heading.lineHeight * displayScale }]}>
         <Text role='heading' variant={fitsOneLine ? 'display' : 'heading'} tone='accent' hasGlow numberOfLines={2} style={styles.glowArea}>{title}</Text>
       </View>
-      <Text tone='muted' numberOfLines={1}>{track?.artist || '\u00a0'}</Text>
+      <Text tone='muted' numberOfLines={1}>{track ? track.artist || '\u00a0' : formatDateTime(session.createdAt, clock.getTimeMs())}</Text>
     </Column>
   )
 }

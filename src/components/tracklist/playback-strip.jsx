@@ -6,6 +6,8 @@ import { PlayButton } from '#app/components/common/play-button.jsx'
 import { SeekableWaveform } from '#app/components/waveform/seekable-waveform.jsx'
 import { SPACE, TOUCH_TARGET } from '#app/styles/tokens.js'
 
+const BAR_COUNT = 60
+
 /** A compact transport, for finding by ear where a track starts. `playback` comes from `useTrackPlayback`. */
 export function PlaybackStrip ({ session, playback }) {
   return (
@@ -18,6 +20,7 @@ export function PlaybackStrip ({ session, playback }) {
           durationMs={session.durationMs}
           positionMs={playback.positionMs}
           height={32}
+          barCount={BAR_COUNT}
           onSeek={playback.seekTo}
         />
       </View>
@@ -35,7 +38,7 @@ export function PlaybackStrip ({ session, playback }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.sm },
+  strip: { flexDirection: 'row', alignItems: 'center', padding: SPACE.sm, paddingRight: SPACE.md },
   // The padding balances the strip of Mark flags above the bars.
   waveform: { flex: 1, paddingBottom: SPACE.sm }
 })

@@ -37,7 +37,7 @@ export function PreviewStep ({ session, parsedTracklist, onExit }) {
   const rows = alignEntries({ parsedTracklist, shiftMs, durationMs })
   const includedRows = rows.filter(isRowIncluded)
   const applying = useAction(() => tracklists.importTracks(session.id, { rows: includedRows, shouldReplace }), { onSuccess: goBack })
-  const firstTimedIndex = entries.findIndex(({ atMs }) => atMs !== null)
+  const firstTimedIndex = entries.findIndex(({ atMs }, index) => atMs !== null && isRowIncluded(rows[index]))
 
   const modeOptions = [{ value: false, label: `Keep my ${existingCount}` }, { value: true, label: `Replace my ${existingCount}` }]
   const footer = (

@@ -23,7 +23,7 @@ export function TrackSheet ({ session, track, isNew, positionMs, onClose }) {
   const [errors, setErrors] = useState({})
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false)
   const artistInput = useRef(null)
-  const save = useMutation({ mutationFn: values => tracklists.saveTrack(session.id, { ...values, id: track.id }), onSuccess: onClose, networkMode: 'always' })
+  const save = useMutation({ mutationFn: values => tracklists.saveTrack(session.id, { ...values, id: track.id }), onSuccess: onClose })
   const deletion = useAction(() => tracklists.deleteTracks(session.id, [track.id]), { onSuccess: onClose })
   const isChanged = Object.keys(fields).some(name => fields[name] !== initialFields[name])
 

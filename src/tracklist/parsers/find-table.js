@@ -4,6 +4,7 @@ import { parseTime } from '../parse-time.js'
 
 const DELIMITERS = ['\t', ',', ';', '|']
 const MAX_PREAMBLE_LINE_COUNT = 20
+const MAX_HEADER_LENGTH = 5000
 const RULE_PATTERN = /^\s*-{5,}\s*$/
 
 // rekordbox translates its column names. The earlier name wins when a table has several.
@@ -69,6 +70,7 @@ function readHeaderlessTable (lines) {
 export function findTable (text) {
   const lines = text.split('\n').filter(line => line.trim() !== '' && !/^"?sep=.?"?$/i.test(line))
   for (let index = 0; index < Math.min(lines.length, MAX_PREAMBLE_LINE_COUNT); index++) {
+    if (lines[index].length > MAX_HEADER_LENGTH) continue
     const table = readDelimitedTable(lines.slice(index)) ?? readFixedWidthTable(lines.slice(index))
     if (table) return { ...table, preambleLines: lines.slice(0, index) }
   }

@@ -161,6 +161,7 @@ describe('Traktor history', () => {
 describe('refusals', () => {
   test('text without a track', () => assert.throws(() => parseRows('Thanks for listening'), /No tracks found/))
   test('over 1,000 tracks', () => assert.throws(() => parseTracklist('A - One\n'.repeat(1001)), /up to 1000/))
+  test('over 50,000 lines', () => assert.throws(() => parseTracklist('x\r'.repeat(50001)), /over 50000 lines/))
   test('over 5 MB', () => assert.throws(() => parseTracklist('a'.repeat(5e6 + 1)), /over 5 MB/))
   test('a binary file', () => assert.throws(() => parseTracklistBytes(Uint8Array.of(82, 73, 70, 70, 0, 0)), /not a text file/))
   test('an encoding that would garble names', () => {

@@ -95,6 +95,12 @@ describe('importTracks', () => {
     assert.deepEqual(listTitles(), ['A', 'B', 'C'])
   })
 
+  test('a timed list gives its times to the same rows without one', async () => {
+    const { tracklists, sessionId, getTracks } = await launchTracklists({ tracks: [createTrack('A', null), createTrack('C', null)] })
+    await tracklists.importTracks(sessionId, { rows, shouldReplace: false })
+    assert.deepEqual(getTracks().map(({ title, atMs }) => [title, atMs]), [['A', 0], ['B', null], ['C', 9000]])
+  })
+
   test('shouldReplace removes the existing rows', async () => {
     const { tracklists, sessionId, listTitles } = await launchTracklists({ tracks: [createTrack('Old', 5000)] })
     await tracklists.importTracks(sessionId, { rows, shouldReplace: true })
