@@ -1,6 +1,6 @@
 const ES_MODULE_PACKAGES = [
   '@react-native', 'react-native', 'react-router-native', '@shopify/flash-list', 'lucide-react-native', 'nanoid', 'immer',
-  'react-redux', '@reduxjs', 'firebase', '@firebase', 'p-limit', 'yocto-queue', '@noble', '@exodus', '@dr.pogodin', '@sayem314', 'ffmpeg-kit'
+  'react-redux', '@reduxjs', 'firebase', '@firebase', 'p-limit', 'yocto-queue', '@noble', '@exodus', '@dr.pogodin', '@sayem314', 'ffmpeg-kit', 'nitro-core'
 ]
 
 // Jest runs only the tests that need React Native. All others run on Node's own test runner.

@@ -20,6 +20,9 @@ import { selectAccountStatus } from './store/account-slice.js'
 import { createPaperTheme } from './styles/paper-theme.js'
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from './styles/theme.js'
 
+// The controllers report offline and failed calls themselves, so nothing pauses or retries. A page loads its data anew.
+const QUERY_OPTIONS = { networkMode: 'always', retry: false, refetchOnWindowFocus: false, gcTime: 0 }
+
 /** `application` comes from `startApplication`. `children` are mounted inside the router. */
 export function App ({ application, children }) {
   const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME
@@ -48,10 +51,7 @@ export function App ({ application, children }) {
 
 /** Mounted once per account, so that no query result or page history passes to the next one. */
 function AccountProviders ({ theme, children }) {
-  // The controllers report offline and failed calls themselves, so queries neither pause nor retry.
-  const [queryClient] = useState(() => new QueryClient({
-    defaultOptions: { queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false }, mutations: { networkMode: 'always' } }
-  }))
+  const [queryClient] = useState(() => new QueryClient({ defaultOptions: { queries: QUERY_OPTIONS, mutations: QUERY_OPTIONS } }))
   const paperTheme = useMemo(() => createPaperTheme(theme), [theme])
 
   return (

@@ -2,12 +2,14 @@ import pLimit from 'p-limit'
 import { composeAccount } from './account/compose.js'
 import { createEmitter } from './common/emitter.js'
 import { createObservable } from './common/observable.js'
+import { shareKeepAwake } from './common/shared-keep-awake.js'
 import { createAccountStorage, getAccountDirectory } from './core-services.js'
 import { openAccountServices } from './services.js'
 import { selectAccountKey } from './store/account-slice.js'
 import { accountDataCleared, createStore } from './store/create-store.js'
 import { networkChanged } from './store/network-slice.js'
 import { observeStore } from './store/observe-store.js'
+import { selectTasks } from './store/tasks-slice.js'
 
 const CLOSED_SCOPE = { status: 'closed' }
 
@@ -19,7 +21,8 @@ export function startApplication (devices) {
   const store = createStore()
   const accountScope = createObservable(CLOSED_SCOPE)
   const runSerially = pLimit(1)
-  const appServices = { ...devices, store, notices: createEmitter(), eraseAccountData, ...composeAccount({ ...devices, store }) }
+  const keepAwake = shareKeepAwake(devices.keepAwake)
+  const appServices = { ...devices, store, keepAwake, notices: createEmitter(), eraseAccountData, ...composeAccount({ ...devices, store }) }
 
   async function closeAccount () {
     const { dispose } = accountScope.get()
@@ -56,7 +59,14 @@ export function startApplication (devices) {
 
   devices.network.subscribe(state => store.dispatch(networkChanged(state)))
   observeStore(store, selectAccountKey, synchronizeAccount)
+  // iOS suspends the app when the phone locks itself, which would pause a render or an import.
+  observeStore(store, state => selectTasks(state).length > 0, hasTasks => hasTasks ? keepAwake.activate() : keepAwake.deactivate())
   appServices.account.activate()
 
-  return { appServices, accountScope, retryAccount: synchronizeAccount, stop: () => runSerially(closeAccount) }
+  async function stop () {
+    await runSerially(closeAccount)
+    await appServices.account.dispose()
+  }
+
+  return { appServices, accountScope, retryAccount: synchronizeAccount, stop }
 }

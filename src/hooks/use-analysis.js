@@ -8,9 +8,7 @@ export function useAnalysis (audioPath) {
     queryKey: ['analysis', audioPath],
     queryFn: ({ signal }) => analyses.open(audioPath, { signal }),
     enabled: Boolean(audioPath),
-    networkMode: 'always',
     structuralSharing: false,
-    staleTime: Infinity,
-    gcTime: 10000
+    staleTime: Infinity
   })
 }

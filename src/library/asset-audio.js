@@ -6,7 +6,7 @@ import { findAssetRecord, getRenderPath, isAssetBeingPublished, removeAssetRecor
 /** The audio of any Asset, whichever controller makes it. */
 export function createAssetAudio ({ library, mediaStore, editor, mastering, clips }) {
   const renderersByKind = { edit: editor.renderEdit, master: mastering.renderMaster, clip: clips.renderClip }
-  const sourceOpenersByKind = { edit: editor.openEditSource, clip: clips.openClipSource }
+  const sourceOpenersByKind = { edit: editor.openEditSource, master: mastering.openMasterSource, clip: clips.openClipSource }
 
   function getRecord (asset) {
     const record = findAssetRecord(library.getSession(asset.sessionId), asset)
@@ -20,15 +20,15 @@ export function createAssetAudio ({ library, mediaStore, editor, mastering, clip
     return asset.kind === 'original' ? record.audioPath : renderersByKind[asset.kind](asset, { signal, onProgress })
   }
 
-  /** Resolves to an AudioSource. An Edit or a Clip plays without a render. */
+  /** Resolves to an AudioSource. It does not wait for the Asset's own render. */
   async function openSource (asset) {
-    getRecord(asset)
-    const openUnrenderedSource = sourceOpenersByKind[asset.kind]
-    return openUnrenderedSource ? openUnrenderedSource(asset) : openWavSource({ mediaStore, path: await prepareFile(asset) })
+    const record = getRecord(asset)
+    return asset.kind === 'original' ? openWavSource({ mediaStore, path: record.audioPath }) : sourceOpenersByKind[asset.kind](asset)
   }
 
   /** Removes the files of an Edit, Master or Clip and keeps its record, from which they can be rendered again. */
   async function removeRenderedFiles (asset) {
+    if (asset.kind === 'original') throw new RangeError('asset.kind must be edit, master or clip')
     const session = library.getSession(asset.sessionId)
     const { title, path: videoPath } = getRecord(asset)
     if (isAssetBeingPublished(session, asset)) throw new UserError(`"${title}" is being published. Cancel that upload first.`)

@@ -36,8 +36,8 @@ export function SettingsPage () {
         <ListRow icon={HardDrive} title='Storage' subtitle='See and free up space' {...linkTo(paths.storage)} />
       </Section>
       <Section title='Hands-free marks'>
-        <SettingRow icon={Pointer} title='Double tap' subtitle='Anywhere on the Recording screen' name='isDoubleTapEnabled' />
-        <SettingRow icon={Vibrate} title='Shake' subtitle='Pick up the phone and shake it' name='isShakeEnabled' />
+        <SettingRow icon={Pointer} title='Double tap' subtitle='Anywhere, while recording' name='isDoubleTapEnabled' />
+        <SettingRow icon={Vibrate} title='Shake' subtitle='Pick it up and shake it' name='isShakeEnabled' />
       </Section>
       <Section title='About'>
         <ListRow icon={Shield} title='Privacy' {...linkTo(paths.privacy)} />

@@ -45,7 +45,7 @@ export function StoragePage () {
       {usage && (
         <>
           <StoragePanel usage={usage} />
-          <Section title='Rendered files, largest first'>
+          <Section title='Rendered files'>
             {usage.renderedAssets.slice(0, MAX_ROW_COUNT).map(asset => (
               <ListRow key={asset.id} title={asset.title} subtitle={`${asset.sessionTitle} · ${asset.isInUse ? 'being published' : formatBytes(asset.sizeBytes)}`}>
                 <IconButton icon={Trash} label={`Remove the file of ${asset.title}`} isDisabled={asset.isInUse} onPress={() => removal.run([asset])} />

@@ -8,7 +8,7 @@ import { TextField } from './text-field.jsx'
 /** Edits one line of text. When `onSave(text)` rejects, the sheet stays open with the text and the error. */
 export function TextPromptSheet ({ title, initialText, onSave, onClose, children, ...fieldProps }) {
   const [text, setText] = useState(initialText)
-  const save = useMutation({ mutationFn: () => onSave(text), onSuccess: onClose, networkMode: 'always' })
+  const save = useMutation({ mutationFn: () => onSave(text), onSuccess: onClose })
 
   return (
     <Sheet title={title} onClose={onClose} isDismissable={text === initialText}>

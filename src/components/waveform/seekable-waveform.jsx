@@ -14,7 +14,7 @@ const ACCESSIBILITY_STEP_MS = 30000
 const NO_MARKS = []
 
 /** A waveform with Marks and a playhead that follows the `positionMs` observable with no React render. */
-export function SeekableWaveform ({ waveform, marks = NO_MARKS, durationMs, positionMs, hasPlayhead = true, height, onSeek }) {
+export function SeekableWaveform ({ waveform, marks = NO_MARKS, durationMs, positionMs, hasPlayhead = true, height, barCount, onSeek }) {
   const styles = useStyles()
   const [width, onLayout] = useLayoutWidth()
   const playedMs = useObservableSharedValue(positionMs)
@@ -45,7 +45,7 @@ export function SeekableWaveform ({ waveform, marks = NO_MARKS, durationMs, posi
       <View {...createAdjustableProps({ label: 'Play position', onStep: seekByStep })} onLayout={onLayout}>
         <MarkFlags marks={marks} durationMs={durationMs} />
         <View style={styles.frame}>
-          <Waveform waveform={waveform} height={height} />
+          <Waveform waveform={waveform} height={height} barCount={barCount} />
           <Animated.View style={[styles.unplayed, playheadPosition]}>
             <View style={styles.playhead} />
             <View style={styles.shade} />
