@@ -33,10 +33,8 @@ const getSimilarity = ({ presence, dominance }) => Math.sqrt(presence * dominanc
  *   confidence: number, isConclusive: boolean }[]} An inconclusive match is one that the excerpt's end cut short.
  */
 export function matchExcerpt ({ indexes, samples }) {
-  return matchPeaks({ indexes, peaks: computeFingerprint(samples, QUERY_RANK_LIMIT), durationMs: samples.length / SAMPLE_RATE * 1000 })
-}
-
-export function matchPeaks ({ indexes, peaks, durationMs }) {
+  const peaks = computeFingerprint(samples, QUERY_RANK_LIMIT)
+  const durationMs = samples.length / SAMPLE_RATE * 1000
   const windows = Array.from({ length: Math.round(durationMs / WINDOW_MS) }, (_, index) => ({
     windowPeaks: slicePeaks(peaks, index * WINDOW_TICKS, (index + 1) * WINDOW_TICKS),
     centerTick: (index + 0.5) * WINDOW_TICKS,

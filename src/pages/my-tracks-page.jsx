@@ -33,7 +33,7 @@ export function MyTracksPage () {
 
   const list = query.data
   const hasTracks = list?.tracks.length > 0
-  const footer = <Button variant='primary' icon={Plus} label='Add tracks' isDisabled={!isOnline || isAdding} onPress={addTracks.run} />
+  const footer = <Button variant='primary' icon={Plus} label='Add tracks' isBusy={isAdding} isDisabled={!isOnline} onPress={addTracks.run} />
   const status = (
     <>
       {list && !isOnline && <OfflineBanner message='Go online to add or remove tracks.' />}

@@ -53,6 +53,8 @@ export function createMyTracks ({ api, transcoder, mediaStore, temporaryFiles, t
       label: `Adding ${formatCount(files.length, 'track')}`,
       operation: options => addEachFile(files, options)
     })
+    const finishedFiles = files.slice(0, files.length - (batch.interruption?.remainingFiles.length ?? 0))
+    await Promise.allSettled(finishedFiles.map(file => file.release?.()))
     lastBatch.set(batch)
     announceBatch(batch)
     return batch

@@ -18,6 +18,8 @@ import { isRejection } from '#app/track-id/suggestions.js'
 import { getTrackIdProgress } from '#app/track-id/track-id.js'
 import { ListeningPanel } from './listening-panel.jsx'
 
+const countRejections = session => session.trackId.decisions.filter(isRejection).length
+
 /** The state of Track ID while it is not running, with the way to start, resume or repeat it. */
 export function TrackIdStatus ({ session, suggestionCount, onStart }) {
   const { trackId } = useServices()
@@ -29,7 +31,7 @@ export function TrackIdStatus ({ session, suggestionCount, onStart }) {
   const progress = getTrackIdProgress(session)
   const isPaused = progress > 0 && progress < 1
   const isComplete = progress === 1
-  const rejectedCount = isComplete ? session.trackId.decisions.filter(isRejection).length : 0
+  const rejectedCount = isComplete ? countRejections(session) : 0
   const openMyTracks = () => navigate(paths.myTracks)
 
   if (isOnline && failure?.code === 'no-references') {
@@ -62,7 +64,7 @@ export function TrackIdStatus ({ session, suggestionCount, onStart }) {
   return (
     <>
       {banners}
-      <Section title='Track ID' isPadded action={rejectedCount > 0 ? { label: `Rejected ${rejectedCount}`, accessibilityLabel: 'Show rejected suggestions again', onPress: restoreRejected.run } : undefined}>
+      <Section title='Track ID' isPadded action={rejectedCount > 0 ? { label: `Restore ${rejectedCount}`, accessibilityLabel: `Restore ${formatCount(rejectedCount, 'rejected suggestion')}`, onPress: restoreRejected.run } : undefined}>
         <Text variant='caption'>{isComplete ? describeResult({ session, suggestionCount }) : 'Listens to the set and names what it knows from My tracks, with start times.'}</Text>
         <ButtonRow>
           <Button isCompact variant={isComplete ? 'outline' : 'selected'} icon={isComplete ? undefined : AudioLines} label={isOnline ? startLabel : 'Needs internet'} isDisabled={!isOnline} onPress={onStart} />
@@ -76,6 +78,7 @@ export function TrackIdStatus ({ session, suggestionCount, onStart }) {
 function describeResult ({ session, suggestionCount }) {
   const playCount = listPlays(session.trackId.matches).length
   if (playCount === 0) return 'No tracks recognised. Add the ones you played to My tracks, then run it again.'
+  const rejectedCount = countRejections(session)
   const advice = suggestionCount > 0 ? 'Tap one to hear it.' : 'Nothing is left to review.'
-  return `Recognised ${formatCount(playCount, 'track')}. ${advice}`
+  return `Recognised ${formatCount(playCount, 'track')}${rejectedCount > 0 ? `, and you rejected ${rejectedCount}` : ''}. ${advice}`
 }
