@@ -4,6 +4,8 @@ import { SPACE, TEXT_STYLES, TOUCH_TARGET } from '#app/styles/tokens.js'
 import { Text } from './text.jsx'
 import { Touchable } from './touchable.jsx'
 
+const ROW_CONTROL_INSET = 6
+
 /**
  * A hairline frame with its title set into the top edge. `action` is `{ label, onPress, accessibilityLabel }`.
  * ListRow children get dividers between them. `isPadded` spaces any other content.
@@ -12,7 +14,8 @@ export function Section ({ title, action, isPadded, children }) {
   const styles = useStyles()
   const { fontScale } = useWindowDimensions()
   const legendHeight = TEXT_STYLES.label.lineHeight * fontScale
-  const legendOverhang = { marginTop: -(TOUCH_TARGET + legendHeight) / 2 + legendHeight / 2, marginBottom: -(TOUCH_TARGET - legendHeight) / 2 }
+  // The legend is as tall as a touch target. With an action, it stays clear of the controls in the first row.
+  const legendOverhang = { marginTop: -TOUCH_TARGET / 2, marginBottom: action ? -ROW_CONTROL_INSET : -(TOUCH_TARGET - legendHeight) / 2 }
 
   return (
     <View style={[styles.frame, { marginTop: legendHeight / 2 }]}>
