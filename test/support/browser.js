@@ -15,10 +15,14 @@ export function launchBrowser () {
   return chromium.launch({ executablePath, args: [...OFFLINE_FLAGS, '--disable-gpu', '--mute-audio', '--autoplay-policy=no-user-gesture-required'] })
 }
 
-/** A fresh install of the app in the preview, signed out. `query` is passed to the page, for example `?platform=android`. */
-export async function openPhone (browser, { query = '', ...contextOptions } = {}) {
+/**
+ * A fresh install of the app in the preview, signed out. `query` is passed to the page, for example `?platform=android`.
+ * `initScript` runs in the page before the app.
+ */
+export async function openPhone (browser, { query = '', initScript, ...contextOptions } = {}) {
   const context = await browser.newContext({ viewport: { width: 390, height: 844 }, ...contextOptions })
   context.setDefaultTimeout(ACTION_TIMEOUT_MS)
+  if (initScript) await context.addInitScript(initScript)
   const page = await context.newPage()
   const errors = []
   page.on('pageerror', error => errors.push(error.stack))

@@ -1,30 +1,32 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { composeAnalysis } from '#app/analysis/compose.js'
+import { composeEditing } from '#app/editing/compose.js'
 import { getOriginalAsset } from '#app/library/assets.js'
+import { composeLibrary } from '#app/library/compose.js'
 import { measureStorageUsage } from '#app/library/storage-usage.js'
+import { composeMastering } from '#app/mastering/compose.js'
 import { addSampleSession } from '#dev/library/sample-session.js'
-import { launchApplication } from '#test/support/launch-application.js'
+import { launchMemoryCore } from '#test/support/memory-core.js'
 
 /** A Session with an Edit, and a rendered Master of that Edit. */
-async function launchWithMaster (testContext) {
-  const { services } = await launchApplication(testContext)
+async function launchWithMaster () {
+  const services = await launchMemoryCore()
+  for (const composeDomain of [composeAnalysis, composeEditing, composeMastering, composeLibrary]) Object.assign(services, composeDomain(services))
   const { id: sessionId } = await addSampleSession(services, { audioMs: 6000 })
   await services.editor.applyOperations({ sessionId }, [{ type: 'cut', startMs: 1000, endMs: 2000 }])
   const edit = await services.editor.saveEdit({ sessionId })
   const { id, renderedPath } = await services.mastering.createMaster({ sessionId, editId: edit.id, targetLufs: -9, ceilingDb: -1 })
 
   const getSession = () => services.library.getSession(sessionId)
-  function queueUpload () {
-    services.network.setOnline(false)
-    return services.library.updateSession(sessionId, session => {
-      session.publishJobs.push({ id: 'job', sessionId, assetKind: 'master', assetId: id, service: 'driveA', state: 'queued' })
-    })
-  }
+  const queueUpload = () => services.library.updateSession(sessionId, session => {
+    session.publishJobs.push({ id: 'job', assetKind: 'master', assetId: id, state: 'queued' })
+  })
   return { ...services, edit, master: { sessionId, kind: 'master', id }, masterPath: renderedPath, getSession, queueUpload }
 }
 
-test('a removed file is rendered again with the same bytes', async t => {
-  const { assetAudio, mediaStore, edit, master, masterPath } = await launchWithMaster(t)
+test('a removed file is rendered again with the same bytes', async () => {
+  const { assetAudio, mediaStore, edit, master, masterPath } = await launchWithMaster()
   const expectedBytes = await mediaStore.read(masterPath, 0, 1e7)
   await assetAudio.removeRenderedFiles(master)
   await assetAudio.removeRenderedFiles(edit)
@@ -32,33 +34,33 @@ test('a removed file is rendered again with the same bytes', async t => {
   assert.deepEqual(await mediaStore.read(await assetAudio.prepareFile(master), 0, 1e7), expectedBytes)
 })
 
-test('the file of a queued upload is not removed', async t => {
-  const { assetAudio, master, queueUpload } = await launchWithMaster(t)
+test('the file of a queued upload is not removed', async () => {
+  const { assetAudio, master, queueUpload } = await launchWithMaster()
   await queueUpload()
   await assert.rejects(assetAudio.removeRenderedFiles(master), /being published/)
 })
 
-test('an original is never removed as a rendered file', async t => {
-  const { assetAudio, mediaStore, getSession } = await launchWithMaster(t)
+test('an original is never removed as a rendered file', async () => {
+  const { assetAudio, mediaStore, getSession } = await launchWithMaster()
   await assert.rejects(assetAudio.removeRenderedFiles(getOriginalAsset(getSession())), RangeError)
   assert.ok(await mediaStore.get(getSession().audioPath))
 })
 
-test('an Edit that a Master is made from is not deleted', async t => {
-  const { assetAudio, edit } = await launchWithMaster(t)
+test('an Edit that a Master is made from is not deleted', async () => {
+  const { assetAudio, edit } = await launchWithMaster()
   await assert.rejects(assetAudio.deleteAsset(edit), /Delete that master first/)
 })
 
-test('deleting the Master and the Edit leaves only the original and its analysis', async t => {
-  const { assetAudio, mediaStore, edit, master, getSession } = await launchWithMaster(t)
+test('deleting the Master and the Edit leaves only the original and its analysis', async () => {
+  const { assetAudio, mediaStore, edit, master, getSession } = await launchWithMaster()
   await assetAudio.deleteAsset(master)
   await assetAudio.deleteAsset(edit)
   assert.deepEqual([getSession().edits, getSession().masters], [[], []])
   assert.deepEqual(mediaStore.listFilePaths().filter(path => !path.includes('/original.')), [])
 })
 
-test('storage usage counts the rendered files apart from the original', async t => {
-  const { mediaStore, masterPath, getSession } = await launchWithMaster(t)
+test('storage usage counts the rendered files apart from the original', async () => {
+  const { mediaStore, masterPath, getSession } = await launchWithMaster()
   const usage = await measureStorageUsage({ sessions: [getSession()], mediaStore })
   assert.equal(usage.originalBytes, (await mediaStore.get(getSession().audioPath)).sizeBytes)
   assert.equal(usage.renderedBytes, 2 * (await mediaStore.get(masterPath)).sizeBytes)
