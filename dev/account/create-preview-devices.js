@@ -1,5 +1,5 @@
 import { initializeApp } from 'firebase/app'
-import { browserLocalPersistence, connectAuthEmulator, initializeAuth } from 'firebase/auth'
+import { connectAuthEmulator, getReactNativePersistence, initializeAuth } from 'firebase/auth'
 import { USER_STORAGE_KEY } from '#app/account/user-cache.js'
 import { createFirebaseAuth } from '#app/api/firebase-auth.js'
 import { waitForDelay } from '#app/common/clock.js'
@@ -14,9 +14,9 @@ const POLL_INTERVAL_MS = 100
 const POLLS_PER_RELOAD = 120
 const MAX_RELOAD_COUNT = 5
 
-/** The real Firebase Auth and functions, on the emulators. On a phone, pass React Native's `authPersistence`. */
-export function createAccountPreviewDevices ({ clock, deviceStorage, network, platform, ports, devServerUrl, authPersistence = browserLocalPersistence }) {
-  const firebaseAuth = initializeAuth(initializeApp({ apiKey: API_KEY, projectId: PROJECT_ID }), { persistence: authPersistence })
+/** The real Firebase Auth and functions, on the emulators. Metro selects Firebase's React Native build for the browser too. */
+export function createAccountPreviewDevices ({ clock, deviceStorage, network, platform, ports, devServerUrl }) {
+  const firebaseAuth = initializeAuth(initializeApp({ apiKey: API_KEY, projectId: PROJECT_ID }), { persistence: getReactNativePersistence(deviceStorage) })
   connectAuthEmulator(firebaseAuth, getLoopbackUrl(ports.auth), { disableWarnings: true })
 
   const auth = createFirebaseAuth({ firebaseAuth })

@@ -21,6 +21,7 @@ export function createAccount ({ store, auth, api, userCache }) {
   let redemption = null
 
   const getUser = () => selectUser(store.getState())
+  const isCredentialLost = () => getUser() !== null && getUser().id !== credentialUid
 
   function applyAccount ({ user, serverTimeMs }) {
     revision += 1
@@ -28,7 +29,7 @@ export function createAccount ({ store, auth, api, userCache }) {
   }
 
   async function refreshUser () {
-    if (credentialUid === null) return
+    if (!credentialUid || isCredentialLost()) return
     const startRevision = revision
     try {
       const response = await api.callFunction('getUser')
@@ -42,8 +43,7 @@ export function createAccount ({ store, auth, api, userCache }) {
   function handleCredentialChange (uid) {
     credentialUid = uid
     if (isChangingAccount) return
-    const user = getUser()
-    if (user && user.id !== uid) store.dispatch(signInExpired())
+    if (isCredentialLost()) store.dispatch(signInExpired())
     else refreshUser()
   }
 

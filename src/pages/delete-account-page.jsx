@@ -63,14 +63,14 @@ export function DeleteAccountPage () {
         <ListRow icon={AudioLines} title='My tracks' subtitle='Everything you added for Track ID' />
         <ListRow icon={Link} title='Connections' subtitle='What you have published stays online' />
       </Section>
-      <Section title='If you come back'>
-        {isUnlocked && <ListRow icon={LockOpen} title='Your unlock returns' subtitle='Tap Restore purchase on the new account' />}
-        <ListRow icon={CalendarClock} title='The trial does not restart' subtitle='We keep only the day it began, with a keyed hash of your address' />
-      </Section>
       <Section title='On this phone'>
         <ListRow title='Remove the recordings too' subtitle={texts.subtitle} subtitleTone={shouldEraseRecordings ? 'accent' : undefined}>
           <Toggle label='Remove the recordings too' value={shouldEraseRecordings} isDisabled={deletion.isPending} onChange={setShouldEraseRecordings} />
         </ListRow>
+      </Section>
+      <Section title='If you come back'>
+        {isUnlocked && <ListRow icon={LockOpen} title='Your unlock returns' subtitle='Tap Restore purchase on the new account' />}
+        <ListRow icon={CalendarClock} title='The trial does not restart' subtitle='We keep only the day it began, with a keyed hash of your address' />
       </Section>
       {isConfirming && (
         <ConfirmSheet title='Delete your account?' message={texts.confirmation} confirmLabel='Delete' onConfirm={confirmDeletion} onClose={() => setIsConfirming(false)} />

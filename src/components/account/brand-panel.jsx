@@ -9,7 +9,8 @@ import { SPACE } from '#app/styles/tokens.js'
 const TALL_SCREEN_HEIGHT = 740
 
 export function BrandPanel () {
-  const isTallScreen = useWindowDimensions().height >= TALL_SCREEN_HEIGHT
+  const { height, fontScale } = useWindowDimensions()
+  const isTallScreen = height / fontScale >= TALL_SCREEN_HEIGHT
 
   return (
     <Panel style={isTallScreen && { padding: SPACE.lg + SPACE.xs, marginTop: SPACE.lg }}>

@@ -1,19 +1,28 @@
 import { useEffect, useState } from 'react'
 import { useServices } from '#app/hooks/use-services.js'
 
+const TICK_INTERVAL_MS = 1000
+
 /** Counts down in whole seconds. It reads the wall clock, which also runs while the user is in their mail app. */
 export function useCountdown (initialMs) {
   const { clock } = useServices()
-  const createCountdown = durationMs => ({ endMs: clock.getTimeMs() + durationMs, remainingMs: durationMs })
-  const [{ endMs, remainingMs }, setCountdown] = useState(() => createCountdown(initialMs))
+  const [endMs, setEndMs] = useState(() => clock.getTimeMs() + initialMs)
+  const [remainingMs, setRemainingMs] = useState(initialMs)
 
   useEffect(() => {
-    if (remainingMs <= 0) return
-    return clock.schedule(() => {
-      const clockRemainingMs = Math.round((endMs - clock.getTimeMs()) / 1000) * 1000
-      setCountdown({ endMs, remainingMs: Math.min(remainingMs - 1000, clockRemainingMs) })
-    }, 1000)
-  }, [clock, endMs, remainingMs])
+    let cancelTick = clock.schedule(handleTick, TICK_INTERVAL_MS)
+    function handleTick () {
+      const clockRemainingMs = Math.round((endMs - clock.getTimeMs()) / TICK_INTERVAL_MS) * TICK_INTERVAL_MS
+      setRemainingMs(previousMs => Math.min(clockRemainingMs, previousMs - TICK_INTERVAL_MS))
+      if (clockRemainingMs > 0) cancelTick = clock.schedule(handleTick, TICK_INTERVAL_MS)
+    }
+    return () => cancelTick()
+  }, [clock, endMs])
 
-  return { remainingMs, restart: durationMs => setCountdown(createCountdown(durationMs)) }
+  function restart (durationMs) {
+    setEndMs(clock.getTimeMs() + durationMs)
+    setRemainingMs(durationMs)
+  }
+
+  return { remainingMs, restart }
 }

@@ -5,7 +5,9 @@ import { setLogLevel } from 'firebase/firestore'
 import { ports } from '#test/support/emulator-user.js'
 
 const SERVER_ONLY_PATHS = [
-  'signInCodes/owner', 'rateLimits/owner', 'trials/owner', 'receipts/owner', 'playAcknowledgements/owner', 'unknown/owner'
+  'signInCodes/owner', 'rateLimits/owner', 'trials/owner', 'receipts/owner', 'playAcknowledgements/owner', 'unknown/owner',
+  'trackId/catalogue', 'trackId/catalogue/tracks/track', 'users/owner/trackId/references', 'users/owner/trackId/references/tracks/track',
+  'users/owner/uploads/upload'
 ]
 
 setLogLevel('silent')
@@ -41,7 +43,7 @@ for (const [field, value] of Object.entries({ unlocked: true, unlockReceiptId: '
 }
 
 for (const path of SERVER_ONLY_PATHS) {
-  test(`no client reads or writes ${path.split('/')[0]}`, async () => {
+  test(`no client reads or writes ${path}`, async () => {
     for (const client of [owner, visitor]) {
       const document = client.doc(path)
       await assertFails(document.get())

@@ -96,6 +96,16 @@ test('a lost credential leaves the account open and able to record', async () =>
   assert.equal(app.select(selectCanCreateSessions), true)
 })
 
+test("another account's credential does not replace the open account", async () => {
+  const app = await launchAccount()
+  app.functions.setHandler('getUser', () => ({ user: { id: 'other', email: 'other@example.com' }, serverTimeMs: 0 }))
+  app.auth.credential.set('other')
+  app.network.setOnline(false)
+  app.network.setOnline(true)
+  await app.clock.advance(0)
+  assert.equal(app.select(selectUser).email, TEST_EMAIL)
+})
+
 test('a token that the server refuses marks the sign-in as expired', async () => {
   const devices = createDevices()
   devices.functions.setHandler('getUser', () => { throw createFunctionError('unauthenticated', 'Expired') })
