@@ -20,13 +20,15 @@ export function createAssetEncoder ({ transcoder, titleRenderer, mediaStore, tem
   const videoTrack = createVideoTrack({ transcoder, titleRenderer, mediaStore, library })
   const getRecord = asset => requireAssetRecord({ sessions: library.getSessionsById(), asset })
 
-  /** Resolves to `{ sizeBytes, videoPlan }`. The size is exact for WAV, and follows from the bitrate otherwise. */
+  /** Resolves to `{ sizeBytes, requiredBytes, videoPlan }`. The size is exact for WAV, and follows from the bitrate otherwise. */
   async function planExport ({ asset, format }) {
     const { frameCount } = getAssetTimeline({ sessions: library.getSessionsById(), asset })
-    if (format === 'wav') return { sizeBytes: getWavSizeBytes(frameCount), videoPlan: null }
+    if (format === 'wav') return { sizeBytes: getWavSizeBytes(frameCount), requiredBytes: getWavSizeBytes(frameCount), videoPlan: null }
     const videoPlan = format === 'video' ? await videoTrack.planAsset(asset) : null
     const bitrateKbps = AAC_BITRATE_KBPS + (videoPlan?.bitrateKbps ?? 0)
-    return { sizeBytes: Math.ceil(frameCount / SAMPLE_RATE * bitrateKbps * 1000 / 8), videoPlan }
+    const sizeBytes = Math.ceil(frameCount / SAMPLE_RATE * bitrateKbps * 1000 / 8)
+    // Encoded parts and the joined file exist at the same time.
+    return { sizeBytes, requiredBytes: videoPlan?.mode === 'encode' ? 2 * sizeBytes : sizeBytes, videoPlan }
   }
 
   // FFmpeg would give 24-bit audio an extensible header, which many club players refuse.
@@ -74,9 +76,8 @@ export function createAssetEncoder ({ transcoder, titleRenderer, mediaStore, tem
 
   /** Nothing appears at `outputPath` until the file is complete. */
   async function exportAsset ({ asset, format, outputPath, signal, onProgress }) {
-    const { sizeBytes, videoPlan } = await planExport({ asset, format })
-    // Encoded parts and the joined file exist at the same time.
-    await assertFreeSpace({ mediaStore, sizeBytes: videoPlan?.mode === 'encode' ? 2 * sizeBytes : sizeBytes })
+    const { requiredBytes, videoPlan } = await planExport({ asset, format })
+    await assertFreeSpace({ mediaStore, sizeBytes: requiredBytes })
 
     await temporaryFiles.runInDirectory(async directory => {
       const options = { asset, videoPlan, directory, path: `${directory}/output`, signal, onProgress }

@@ -1,7 +1,9 @@
+import { assertFreeSpace } from '#app/files/free-space.js'
 import { getParentDirectory } from '#app/files/media-store.js'
 import { findAssetRecord } from '#app/library/assets.js'
 import { getSessionDirectory } from '#app/library/session-record.js'
 import { exportedFileChanged, selectExportedFile } from '#app/store/media-slice.js'
+import { observeStore } from '#app/store/observe-store.js'
 import { selectIsRecording } from '#app/store/recording-slice.js'
 import { createAssetEncoder } from './asset-encoder.js'
 import { EXPORT_FORMATS } from './export-formats.js'
@@ -21,7 +23,7 @@ export function createExporter ({ transcoder, titleRenderer, shareSheet, mediaSt
     await Promise.allSettled([mediaStore.remove(getParentDirectory(exportedFile.path))])
   }
 
-  // The file outlives the share sheet, because Android's receivers read it later. The next export or launch removes it.
+  // The file outlives the share sheet, because Android's receivers read it later. The next export, recording or launch removes it.
   async function createExportedFile ({ asset, format, key, signal, onProgress }) {
     await discardExportedFile()
     const fileName = getExportFileName({ sessions: library.getSessionsById(), asset, format })
@@ -72,16 +74,30 @@ export function createExporter ({ transcoder, titleRenderer, shareSheet, mediaSt
     })
   }
 
+  /** What the Export page shows beforehand: the plan, and a `spaceWarning` when the export would not fit. */
+  async function previewExport (request) {
+    const plan = await planExport(request)
+    const sizeBytes = plan.requiredBytes - (getExportedFile()?.sizeBytes ?? 0)
+    const [{ reason }] = await Promise.allSettled([assertFreeSpace({ mediaStore, sizeBytes })])
+    return { ...plan, spaceWarning: reason?.code === 'insufficient-space' ? reason.message : null }
+  }
+
   library.addDeleteHook({
     release: session => getExportedFile()?.sessionId === session.id ? discardExportedFile() : undefined
   })
 
+  // A recording needs the space more than a file that can be exported again.
+  const stopObserving = observeStore(store, selectIsRecording, isRecording => isRecording && discardExportedFile())
+
   return {
-    planExport,
+    previewExport,
     estimateSizeBytes: async request => (await planExport(request)).sizeBytes,
     exportAsset,
     shareAsset,
     renderVideoClip,
-    dispose: discardExportedFile
+    async dispose () {
+      stopObserving()
+      await discardExportedFile()
+    }
   }
 }

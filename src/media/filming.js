@@ -12,7 +12,7 @@ export const FILMING_STOP_MESSAGES = {
 }
 
 /** Films each recording while the setting is on. It only listens to the recorder, so it can never cost audio. */
-export function createFilming ({ camera, recorder, transcoder, mediaStore, library, settings, notices, store, clock }) {
+export function createFilming ({ camera, recorder, spaceEstimator, transcoder, mediaStore, library, settings, notices, store, clock }) {
   const cameraAccess = createCameraAccess({ camera, store })
   const sessionVideos = createSessionVideos({ transcoder, mediaStore, library })
   const unsubscribers = []
@@ -48,7 +48,7 @@ export function createFilming ({ camera, recorder, transcoder, mediaStore, libra
   function handleCameraEvent (event) {
     if (event === 'error') cameraAccess.reportFailure()
     // The user may be back from granting the permission in the system's settings.
-    if (event === 'foreground') cameraAccess.refresh()
+    if (event === 'foreground') cameraAccess.refresh().then(spaceEstimator.measureRemainingMs)
     else capture?.stop(event === 'background' ? 'background' : 'camera')
   }
 
@@ -76,6 +76,7 @@ export function createFilming ({ camera, recorder, transcoder, mediaStore, libra
   async function setEnabled (isFilmingEnabled) {
     if (isFilmingEnabled && !camera.hasPermission()) await camera.requestPermission()
     await settings.update({ isFilmingEnabled })
+    await spaceEstimator.measureRemainingMs()
   }
 
   /** The position cannot change during a recording, because that would end the video file. */

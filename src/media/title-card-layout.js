@@ -2,11 +2,11 @@ import { convertToSingleLine } from './file-name.js'
 
 export const BAR_COUNT = 80
 
-const LANDSCAPE = { width: 1280, height: 720, barPitch: 14, waveformTop: 368, waveformHeight: 288, labelBaseline: 88, fontSizes: [88, 66, 44, 33], titleHeight: 184 }
+const LANDSCAPE = { width: 1280, height: 720, barPitch: 14, waveformTop: 368, waveformHeight: 288, labelBaseline: 96, fontSizes: [88, 66, 44, 33], titleHeight: 184 }
 // Short-video apps cover the top and the bottom of the frame with their own controls.
 const PORTRAIT = { width: 720, height: 1280, barPitch: 8, waveformTop: 640, waveformHeight: 360, labelBaseline: 240, fontSizes: [66, 44, 33], titleHeight: 300 }
 
-const LABEL_FONT_SIZE = 22
+const LABEL_FONT_SIZE = 33
 const LINE_HEIGHT_EM = 1.25
 // The advance width of Departure Mono. The system's fallback faces draw East Asian characters and emoji about twice as wide.
 const COLUMN_WIDTH_EM = 7 / 11

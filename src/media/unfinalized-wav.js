@@ -27,7 +27,8 @@ export async function findUnfinalizedDataSize ({ mediaStore, path, sizeBytes }) 
   }
 
   // Big-endian RIFX files, and files behind an ID3 tag, are left to FFmpeg.
-  if (!['RIFF', 'RF64', 'BW64'].includes((await readChunk(0))?.id)) return null
+  const riff = await readChunk(0)
+  if (!['RIFF', 'RF64', 'BW64'].includes(riff?.id)) return null
 
   let rf64DataSize = null
   let chunk = await readChunk(FIRST_CHUNK_OFFSET)
@@ -39,6 +40,7 @@ export async function findUnfinalizedDataSize ({ mediaStore, path, sizeBytes }) 
 
   const declaredSize = chunk.size === RF64_SIZE_PLACEHOLDER ? rf64DataSize ?? Infinity : chunk.size
   const availableSize = sizeBytes - chunk.bodyOffset
-  const isUnfinalized = declaredSize > availableSize || await isFollowedBySamples(chunk.bodyOffset + declaredSize)
+  const isHeaderCurrent = declaredSize > 0 && riff.bodyOffset + riff.size === sizeBytes
+  const isUnfinalized = declaredSize > availableSize || (!isHeaderCurrent && await isFollowedBySamples(chunk.bodyOffset + declaredSize))
   return isUnfinalized ? availableSize : null
 }

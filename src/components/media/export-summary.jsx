@@ -26,7 +26,9 @@ export function ExportSummary ({ asset, durationMs, format, sizeBytes, isExact, 
       <Row isSpread canWrap gap='lg'>
         <Figure label={isExact ? 'Size' : 'Size, about'} value={size} unit={sizeUnit}>{size ? null : <Skeleton width={72} height={28} />}</Figure>
         <Figure label='Length' value={formatDuration(durationMs)} />
-        <Figure label='Chapters' value={format === 'wav' ? 0 : getExportMetadata({ sessions, asset }).chapters.length} />
+        {format === 'wav'
+          ? <Figure label='Quality' value='24' unit='bit' />
+          : <Figure label='Chapters' value={getExportMetadata({ sessions, asset }).chapters.length} />}
       </Row>
     </Panel>
   )

@@ -17,7 +17,7 @@ export function FilmingStatus () {
   if (!isFilming && !stopReason) return null
 
   return (
-    <Row gap='md' role={isFilming ? undefined : 'alert'}>
+    <Row gap='md' role={isFilming ? undefined : 'alert'} style={styles.row}>
       {isFilming ? <CameraPreview style={styles.preview} /> : <Icon source={VideoOff} tone='warning' />}
       <View style={styles.text}>
         <Text variant='label' tone={isFilming ? 'accent' : 'warning'}>{isFilming ? 'Filming' : 'Recording sound only'}</Text>
@@ -28,6 +28,7 @@ export function FilmingStatus () {
 }
 
 const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
   preview: { width: 80, height: 56 },
   text: { flex: 1 }
 })

@@ -27,7 +27,7 @@ export function ImportButton () {
 
   const pickAudio = async () => (await mediaPicker.pickAudio())[0]
   const sources = [
-    { icon: FileMusic, title: 'Audio file', subtitle: 'WAV, AIFF, FLAC, MP3, AAC, ALAC or Ogg', hasChevron: true, onPress: () => importAction.run(pickAudio) },
+    { icon: FileMusic, title: 'Audio file', subtitle: 'WAV, AIFF, FLAC, MP3, M4A or Ogg', hasChevron: true, onPress: () => importAction.run(pickAudio) },
     { icon: Film, title: 'Video', subtitle: 'MP4 or MOV, from your photo library', hasChevron: true, onPress: () => importAction.run(mediaPicker.pickVideo) }
   ]
 

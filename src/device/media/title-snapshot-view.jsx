@@ -1,6 +1,6 @@
 import { useRef } from 'react'
 import { PixelRatio, StyleSheet, View } from 'react-native'
-import Svg, { Text } from 'react-native-svg'
+import Svg, { TSpan, Text } from 'react-native-svg'
 import { useObservable } from '#app/hooks/use-observable.js'
 import { FONTS } from '#app/styles/tokens.js'
 
@@ -21,7 +21,10 @@ function TitlePicture ({ picture: { width, height, texts }, colors, complete }) 
     <View aria-hidden style={styles.frame} onLayout={takeSnapshot}>
       <Svg ref={svgRef} width={width / pixelRatio} height={height / pixelRatio} viewBox={`0 0 ${width} ${height}`} preserveAspectRatio='none'>
         {texts.map(({ text, x, y, fontSize, color }) => (
-          <Text key={y} x={x} y={y} fontSize={fontSize} fontFamily={FONTS.display} fill={colors[color]}>{text}</Text>
+          <Text key={y} x={x} y={y} fontSize={fontSize} fontFamily={FONTS.display} fill={colors[color]}>
+            {/* Without `inlineSize` the library draws glyph by glyph, which breaks joined and right-to-left scripts. */}
+            <TSpan inlineSize={width - 1.5 * x}>{text}</TSpan>
+          </Text>
         ))}
       </Svg>
     </View>

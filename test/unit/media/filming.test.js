@@ -2,6 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { createEmitter } from '#app/common/emitter.js'
 import { createFilming } from '#app/media/filming.js'
+import { createSpaceEstimator } from '#app/recording/space-estimator.js'
 import { selectCameraStatus, selectFilmingStopReason } from '#app/store/media-slice.js'
 import { createMediaTestDevices } from '#test/support/devices/media.js'
 import { addToneSession } from '#test/support/editing/editing-services.js'
@@ -15,7 +16,7 @@ async function launchFilming (previous) {
   const core = await launchMemoryCore(previous)
   const devices = createMediaTestDevices(core)
   const recorder = { events: createEmitter(), setExtraBytesPerSecond: getRate => { recorder.getExtraRate = getRate } }
-  const filming = createFilming({ ...core, ...devices, recorder })
+  const filming = createFilming({ ...core, ...devices, recorder, spaceEstimator: createSpaceEstimator(core) })
   await filming.activate()
   let sessionId
   let startFrame = 0

@@ -85,12 +85,12 @@ test('the format is detected by content, not by extension', async t => {
   assert.equal(session.frameCount, 48000)
 })
 
-for (const [description, dataSize] of [['0', 0], ['a stale value', 4000], ['0xffffffff', 0xffffffff]]) {
-  test(`a WAV whose data size is ${description} is imported whole`, async t => {
+for (const [description, dataSize] of [['0', 0], ['stale', 4000], ['0xffffffff', 0xffffffff]]) {
+  test(`a WAV whose sizes are ${description} is imported whole`, async t => {
     const media = await launchMedia(t)
     const filePath = await media.createFile('killed.wav', createSignalInput(STEREO_TONES))
     const bytes = fs.readFileSync(filePath)
-    bytes.writeUInt32LE(dataSize, bytes.indexOf('data') + 4)
+    for (const offset of [4, bytes.indexOf('data') + 4]) bytes.writeUInt32LE(dataSize, offset)
     fs.writeFileSync(filePath, bytes)
     assert.equal((await media.importPath(filePath)).frameCount, 48000)
   })

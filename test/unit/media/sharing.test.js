@@ -78,3 +78,11 @@ test('an export that finishes after a recording has started opens no sheet', asy
   await shared
   assert.deepEqual(media.shareSheet.shares, [])
 })
+
+test('starting a recording removes the exported file', async () => {
+  const media = await launchWithSession()
+  await media.shareOriginal()
+  media.store.dispatch(recordingStarted('next'))
+  await media.clock.advance(0)
+  assert.deepEqual(media.listTemporaryFileNames(), [])
+})

@@ -1,2 +1,0 @@
-// PLACEHOLDER: the owner overwrites this file.
-export function CameraHost () { return null }
