@@ -15,23 +15,15 @@ export function PlayerPanelSection ({ devices: { audioOutput, nowPlaying, carDis
 
 function OutputSection ({ audioOutput }) {
   const [canForceSpeaker, setCanForceSpeaker] = useState(true)
-  const [isInCall, setIsInCall] = useState(false)
 
   function changeCanForceSpeaker (canForce) {
     setCanForceSpeaker(canForce)
     audioOutput.setCanForceSpeaker(canForce)
   }
 
-  function changeIsInCall (isStarting) {
-    setIsInCall(isStarting)
-    if (isStarting) audioOutput.beginCall()
-    else audioOutput.endCall()
-  }
-
   return (
     <PanelSection title='Sound output'>
       <PanelSwitch label='Speaker can be forced with a mixer plugged in' value={canForceSpeaker} onChange={changeCanForceSpeaker} />
-      <PanelSwitch label='Phone call during playback' value={isInCall} onChange={changeIsInCall} />
       <PanelButton label='Pull out headphones' onPress={audioOutput.removeHeadphones} />
     </PanelSection>
   )

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { useNavigate, useSearchParams } from 'react-router-native'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
@@ -22,6 +22,9 @@ import { paths } from '#app/paths.js'
 import { SPACE } from '#app/styles/tokens.js'
 import { getTrackTitle } from '#app/tracklist/format-tracklist.js'
 
+// With less room, the label would truncate the page title.
+const MIN_WIDTH_FOR_ADD_LABEL = 240
+
 export function TracklistPage ({ session }) {
   const navigate = useNavigate()
   const [searchParams] = useSearchParams()
@@ -29,6 +32,7 @@ export function TracklistPage ({ session }) {
   /** `{ track, isNew }` while a row is being edited. */
   const [draft, setDraft] = useState(null)
   const [isSharing, setIsSharing] = useState(false)
+  const { width, fontScale } = useWindowDimensions()
   const { tracks } = session
 
   const addTrack = () => setDraft({ track: { id: createId(), atMs: playback.positionMs.get(), artist: '', title: '' }, isNew: true })
@@ -36,7 +40,9 @@ export function TracklistPage ({ session }) {
 
   const actions = (
     <>
-      <Button isCompact icon={Plus} label='Add' accessibilityLabel='Add track' onPress={addTrack} />
+      {width / fontScale >= MIN_WIDTH_FOR_ADD_LABEL
+        ? <Button isCompact icon={Plus} label='Add' accessibilityLabel='Add track' onPress={addTrack} />
+        : <IconButton variant='outline' icon={Plus} label='Add track' onPress={addTrack} />}
       <TracklistMenu session={session} />
     </>
   )

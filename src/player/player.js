@@ -46,7 +46,7 @@ export function createPlayer ({ store, storage, library, notices, assetAudio, au
   }
 
   function setPosition (atMs) {
-    positionMs.set(clampNumber(Math.round(atMs), 0, playable.endMs))
+    positionMs.set(clampNumber(Math.ceil(atMs), 0, playable.endMs))
     updateCurrentTrack()
   }
 

@@ -2,9 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 import X from 'lucide-react-native/icons/x'
-import { formatDuration } from '#app/common/format.js'
 import { IconButton } from '#app/components/common/icon-button.jsx'
-import { LiveText } from '#app/components/common/live-text.jsx'
 import { Panel } from '#app/components/common/panel.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
@@ -14,6 +12,7 @@ import { selectCurrentTrack, selectPlayer, selectPlayerSession } from '#app/stor
 import { PAGE_MARGIN, SPACE, TOUCH_TARGET } from '#app/styles/tokens.js'
 import { getTrackTitle } from '#app/tracklist/format-tracklist.js'
 import { PlayerButton } from './player-button.jsx'
+import { PositionText } from './position-text.jsx'
 import { getVersionTitle } from './version-title.js'
 
 export function MiniPlayer () {
@@ -34,15 +33,7 @@ export function MiniPlayer () {
           <Text numberOfLines={1}>{title}</Text>
           <Text variant='caption' numberOfLines={1}>{track ? session.title : getVersionTitle(session, asset)}</Text>
         </View>
-        <LiveText
-          label='Position'
-          variant='caption'
-          tone='accent'
-          align='right'
-          observable={player.positionMs}
-          formatValue={formatDuration}
-          characterCount={formatDuration(durationMs).length}
-        />
+        <PositionText positionMs={player.positionMs} durationMs={durationMs} />
       </Touchable>
       {!isPlaying && <IconButton icon={X} iconSize={18} tone='muted' label='Close player' onPress={player.stop} style={styles.close} />}
     </Panel>

@@ -28,7 +28,7 @@ export function TrackHeading ({ session }) {
     <Column gap='xs'>
       <View style={styles.context}>
         <Text variant='label' numberOfLines={1} style={styles.sessionTitle}>{track ? session.title : 'Now playing'}</Text>
-        {track && <Text variant='label'>{`\u00a0· Track ${trackIndex + 1} of ${trackCount}`}</Text>}
+        {track && <Text variant='label' numberOfLines={1} style={styles.trackNumber}>{`\u00a0· Track ${trackIndex + 1} of ${trackCount}`}</Text>}
       </View>
       <View style={[styles.title, { height: 2 * TEXT_STYLES.heading.lineHeight * displayScale }]}>
         <Text role='heading' variant={fitsOneLine ? 'display' : 'heading'} tone='accent' hasGlow numberOfLines={2} style={styles.glowArea}>{title}</Text>
@@ -41,6 +41,7 @@ export function TrackHeading ({ session }) {
 const styles = StyleSheet.create({
   context: { flexDirection: 'row' },
   sessionTitle: { flexShrink: 1 },
+  trackNumber: { flexShrink: 0 },
   title: { justifyContent: 'center' },
   // Truncated text clips its shadow at its own edges.
   glowArea: { marginHorizontal: -PAGE_MARGIN, paddingHorizontal: PAGE_MARGIN }

@@ -81,5 +81,5 @@ export function PasteStep ({ text, onChangeText, onParsed }) {
 }
 
 const styles = StyleSheet.create({
-  input: { height: 240 }
+  input: { height: 208 }
 })

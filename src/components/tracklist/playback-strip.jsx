@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native'
-import { formatDuration } from '#app/common/format.js'
-import { LiveText } from '#app/components/common/live-text.jsx'
 import { Panel } from '#app/components/common/panel.jsx'
 import { PlayButton } from '#app/components/common/play-button.jsx'
+import { PositionText } from '#app/components/player/position-text.jsx'
 import { SeekableWaveform } from '#app/components/waveform/seekable-waveform.jsx'
 import { SPACE, TOUCH_TARGET } from '#app/styles/tokens.js'
 
@@ -24,15 +23,7 @@ export function PlaybackStrip ({ session, playback }) {
           onSeek={playback.seekTo}
         />
       </View>
-      <LiveText
-        label='Position'
-        variant='caption'
-        tone='accent'
-        align='right'
-        observable={playback.positionMs}
-        formatValue={formatDuration}
-        characterCount={formatDuration(session.durationMs).length}
-      />
+      <PositionText positionMs={playback.positionMs} durationMs={session.durationMs} />
     </Panel>
   )
 }
