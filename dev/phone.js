@@ -1,6 +1,5 @@
 // The entry point of a debug build: the phone's own adapters, with the local emulators and the fake store for the account.
 import 'react-native-get-random-values'
-import { getReactNativePersistence } from 'firebase/auth'
 import { createElement } from 'react'
 import { AppRegistry } from 'react-native'
 import { App } from '#app/app.jsx'
@@ -12,15 +11,9 @@ import { getPorts } from './ports.js'
 
 const ports = getPorts()
 
-function createEmulatorAccountDevices ({ deviceStorage, platform }) {
-  return createAccountPreviewDevices({
-    deviceStorage,
-    platform,
-    ports,
-    network: createFakeNetwork(),
-    devServerUrl: `http://127.0.0.1:${ports.devServer}/phones/debug`,
-    authPersistence: getReactNativePersistence(deviceStorage)
-  })
+function createEmulatorAccountDevices (devices) {
+  const devServerUrl = `http://127.0.0.1:${ports.devServer}/phones/debug`
+  return createAccountPreviewDevices({ ...devices, ports, devServerUrl, network: createFakeNetwork() })
 }
 
 const application = startApplication(createPhoneDevices(createEmulatorAccountDevices))
