@@ -98,7 +98,7 @@ function assertSupportedFormat (view) {
 }
 
 function createInvalidWavError () {
-  return new UserError('This file is not a WAV file, or it is damaged. Try importing it.', { code: 'invalid-wav' })
+  return new UserError('This audio file is damaged, or is not a WAV file. If you have another copy, import it.', { code: 'invalid-wav' })
 }
 
 function readTag (view, offset) {

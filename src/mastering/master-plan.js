@@ -7,6 +7,7 @@ const MAX_COMFORTABLE_MAKE_UP_DB = 9
 // The last decibels of make-up add almost no loudness, so the offered target stays well under the warning.
 const OFFERED_MAKE_UP_DB = 4.5
 const TARGET_TOLERANCE_LU = 0.05
+const MIN_SHOWN_REDUCTION_DB = 0.05
 const BISECTION_COUNT = 20
 
 const MAX_MAKE_UP_DB_BY_EFFORT = { light: 1, moderate: 3, heavy: MAX_COMFORTABLE_MAKE_UP_DB, extreme: Infinity }
@@ -26,7 +27,7 @@ export function planMaster ({ response, targetLufs, ceilingDb }) {
     ...solution,
     peakReductionDb,
     isTargetReached: predictedLufs >= targetLufs - TARGET_TOLERANCE_LU,
-    effort: peakReductionDb === 0 ? 'none' : Object.keys(MAX_MAKE_UP_DB_BY_EFFORT).find(effort => makeUpDb <= MAX_MAKE_UP_DB_BY_EFFORT[effort]),
+    effort: peakReductionDb < MIN_SHOWN_REDUCTION_DB ? 'none' : Object.keys(MAX_MAKE_UP_DB_BY_EFFORT).find(effort => makeUpDb <= MAX_MAKE_UP_DB_BY_EFFORT[effort]),
     lowerTargetLufs: makeUpDb > MAX_COMFORTABLE_MAKE_UP_DB ? findLowerTarget({ response, targetLufs, ceilingDb }) : null,
     graphLufs: drive.graphEnergies.map(energy => convertToGraphLufs(energy * convertDbToGain(thresholdDb + offsetDb) ** 2))
   }

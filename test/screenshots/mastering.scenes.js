@@ -21,6 +21,7 @@ export async function showMastering ({ phone, capture }) {
   const waitForText = text => phone.page.getByText(text).waitFor()
   await phone.signIn()
   const session = await phone.addSession({ audioMs: 240000 })
+  await phone.navigate(paths.session(session.id))
   await phone.navigate(paths.mastering(session.id))
   await waitForText('Predicted')
   await capture('mastering')

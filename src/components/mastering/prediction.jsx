@@ -1,4 +1,4 @@
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Banner } from '#app/components/common/banner.jsx'
 import { Skeleton } from '#app/components/common/skeleton.jsx'
 import { Column, Row } from '#app/components/common/stack.jsx'
@@ -33,16 +33,16 @@ export function Prediction ({ plan, progress }) {
   return (
     <Column gap='xs' accessible>
       <Row canWrap>
-        <View style={{ flexGrow: 1, flexBasis: 110 }}>
+        <View style={styles.column}>
           <Text variant='label'>Predicted</Text>
           <Text variant='strong'>{formatLevel(plan.predictedLufs)} LUFS</Text>
         </View>
-        <View style={{ flexGrow: 1, minWidth: 130 }}>
+        <View style={styles.column}>
           <Text variant='label'>Limiter</Text>
           <Row>
             <Row gap='xs' aria-hidden>
               {METER_SEGMENTS.map(segment => (
-                <View key={segment} style={{ width: 8, height: 12, backgroundColor: colors[segment <= segmentCount ? tone : 'border'] }} />
+                <View key={segment} style={[styles.segment, { backgroundColor: colors[segment <= segmentCount ? tone : 'border'] }]} />
               ))}
             </Row>
             <Text variant='strong'>{label}</Text>
@@ -69,3 +69,8 @@ export function TargetWarning ({ plan, isDisabled, onChooseTarget }) {
 
   return <Banner tone='warning' title={isTargetReached ? 'Very hard limiting' : 'Target out of reach'} message={message} action={action} />
 }
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1, minWidth: 124 },
+  segment: { width: 8, height: 12 }
+})

@@ -5,6 +5,7 @@ import { Slider } from '#app/components/common/slider.jsx'
 import { Row } from '#app/components/common/stack.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { CEILING_DB, TARGET_LUFS } from '#app/mastering/master-settings.js'
+import { SPACE } from '#app/styles/tokens.js'
 import { formatGain, formatLevel } from './format-level.js'
 
 const PRESETS = [{ value: -14, label: 'Streaming -14' }, { value: -9, label: 'Club -9' }]
@@ -13,7 +14,7 @@ function LevelSection ({ title, unit, range: { minimum, maximum, step }, value, 
   const valueText = `${formatLevel(value)} ${unit}`
   return (
     <Section isPadded title={title}>
-      <View style={{ marginBottom: -8 }}>
+      <View style={{ marginBottom: -SPACE.sm }}>
         <Row isSpread canWrap>
           <Text variant='figure'>{valueText}</Text>
           {Boolean(note) && <Text variant='caption'>{note}</Text>}
