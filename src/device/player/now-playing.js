@@ -32,7 +32,7 @@ export function createNowPlaying ({ notificationManager }) {
     configuredHasTracks = hasTracks
   }
 
-  async function publish (info) {
+  async function publishInfo (info) {
     // Android drops notification updates that come too fast, and the dropped one could be the last.
     if (info !== latestInfo) return
     if (!info) {
@@ -46,7 +46,7 @@ export function createNowPlaying ({ notificationManager }) {
       album: info.album,
       duration: info.durationMs / 1000,
       elapsedTime: info.positionMs / 1000,
-      // Android reads `state`. iOS ignores it, and advances the time at `speed`.
+      // iOS advances the time at `speed`, whatever the `state`.
       state: info.isPlaying ? 'playing' : 'paused',
       speed: info.isPlaying ? 1 : 0
     })
@@ -56,7 +56,7 @@ export function createNowPlaying ({ notificationManager }) {
     subscribe: commands.subscribe,
     setNowPlaying (info) {
       latestInfo = info
-      return runSerially(publish, info)
+      return runSerially(publishInfo, info)
     }
   }
 }
