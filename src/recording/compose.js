@@ -15,7 +15,7 @@ export function composeRecording ({
   const recorder = createRecorder({ store, clock, mediaStore, library, notices, player, inputMonitor, spaceEstimator, keepAwake, haptics, backgroundService })
 
   return {
-    recovery: createRecovery({ mediaStore, library, tasks, analyses, notices }),
+    recovery: createRecovery({ clock, mediaStore, library, tasks, analyses, recorder }),
     inputMonitor,
     spaceEstimator,
     recorder,

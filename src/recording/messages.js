@@ -16,5 +16,5 @@ export const END_REASONS = {
   'input-failed': { title: 'The phone stopped the input', advice: 'Plug the mixer in again, then continue.' },
   'write-failed': { title: 'The phone could not keep saving', advice: 'Free up some space, then continue.' },
   'storage-full': { title: 'The phone ran out of space', advice: 'Free up some space, then continue.' },
-  'app-closed': { title: 'Boothtape was closed', advice: 'Check that the mixer is plugged in, then continue.' }
+  'app-closed': { title: 'The app was closed', advice: 'Check that the mixer is plugged in, then continue.' }
 }

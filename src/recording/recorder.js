@@ -3,7 +3,7 @@ import { waitForDelay } from '#app/common/clock.js'
 import { createEmitter } from '#app/common/emitter.js'
 import { UserError } from '#app/common/errors.js'
 import { createObservable } from '#app/common/observable.js'
-import { captureEnded, endingAcknowledged, recordingEnded, recordingStarted, selectInput } from '#app/store/recording-slice.js'
+import { captureEnded, endingAcknowledged, interruptionFound, recordingEnded, recordingStarted, selectInput } from '#app/store/recording-slice.js'
 import { selectSettings } from '#app/store/settings-slice.js'
 import { startCapture } from './capture.js'
 import { closeSession, createDefaultTitle, createNextPartTitle, describeLength } from './recorded-session.js'
@@ -146,6 +146,11 @@ export function createRecorder ({ store, clock, mediaStore, library, notices, pl
     /** Starts the next part of a set that ended early. */
     continueSession: sessionId => startOnce(() => beginAfterOpeningInput(library.getSession(sessionId))),
     stop,
+    /** Presents a Session that a kill cut short as if it had ended just now. */
+    reportInterruption ({ id, durationMs }) {
+      progress.set({ elapsedMs: durationMs, savedMs: durationMs })
+      store.dispatch(interruptionFound(id))
+    },
     acknowledgeEnding: () => { store.dispatch(endingAcknowledged()) },
     getWaveform: barCount => recording?.writer.getWaveform(barCount) ?? null,
     getIntegratedLufs: () => recording?.writer.getIntegratedLufs() ?? null,

@@ -1,15 +1,15 @@
 import { BYTES_PER_FRAME, convertFramesToMs } from '#app/audio/format.js'
 import { repairWav } from '#app/audio/wav-file.js'
 import { WAV_HEADER_BYTES } from '#app/audio/wav-header.js'
-import { AUDIO_FILE_NAME } from '#app/library/session-record.js'
 import { createId } from '#app/common/create-id.js'
-import { closeSession, describeLength } from './recorded-session.js'
+import { AUDIO_FILE_NAME } from '#app/library/session-record.js'
+import { canContinueSession, closeSession, describeLength } from './recorded-session.js'
 
 /**
  * Launch recovery. It repairs headers and records, which is quick, and then restores waveforms in the background.
  * Each step that fails is repeated at the next launch, and none deletes audio.
  */
-export function createRecovery ({ mediaStore, library, tasks, analyses, notices }) {
+export function createRecovery ({ clock, mediaStore, library, tasks, analyses, recorder }) {
   let restoringPromise = Promise.resolve()
 
   const listSessions = () => Object.values(library.getSessionsById())
@@ -54,14 +54,19 @@ export function createRecovery ({ mediaStore, library, tasks, analyses, notices 
     return tasks.run({ kind: 'recovery', sessionId, label: 'Restoring waveform', operation })
   }
 
+  function offerToContinue (sessionId) {
+    const session = library.getSession(sessionId)
+    if (canContinueSession({ session, sessionsById: library.getSessionsById(), timeMs: clock.getTimeMs() })) recorder.reportInterruption(session)
+  }
+
   async function activate () {
-    const countInterrupted = () => listSessions().filter(session => session.state === 'interrupted').length
-    const previousCount = countInterrupted()
-    await Promise.allSettled(listSessions().filter(session => session.state === 'recording' || session.isRepairPending).map(repairSession))
+    const killedSessions = listSessions().filter(session => session.state === 'recording')
+    await Promise.allSettled([...killedSessions, ...listSessions().filter(session => session.isRepairPending)].map(repairSession))
+    for (const { id } of killedSessions) offerToContinue(id)
+
     const orphanDirectories = await library.listOrphanDirectories().catch(() => [])
     await Promise.allSettled(orphanDirectories.map(adoptDirectory))
 
-    if (countInterrupted() > previousCount) notices.emit({ tone: 'info', message: 'A recording was cut short. It is saved in your library.' })
     const sessionsWithoutWaveform = listSessions().filter(session => session.source === 'recorded' && session.frameCount > 0 && !session.waveform)
     restoringPromise = Promise.allSettled(sessionsWithoutWaveform.map(restoreWaveform))
   }

@@ -50,6 +50,9 @@ export const recordingSlice = createSlice({
     },
     captureEnded: state => ({ ...state, isSaving: true, alerts: [] }),
     recordingEnded: state => ({ ...state, sessionId: null, isSaving: false, endedSessionId: state.sessionId }),
+    interruptionFound (state, { payload: sessionId }) {
+      state.endedSessionId = sessionId
+    },
     endingAcknowledged (state) {
       state.endedSessionId = null
     }
@@ -58,7 +61,7 @@ export const recordingSlice = createSlice({
 
 export const {
   inputChanged, spaceMeasured, testStatusChanged, routingStepChanged,
-  recordingStarted, alertsChanged, motionSensorFailed, captureEnded, recordingEnded, endingAcknowledged
+  recordingStarted, alertsChanged, motionSensorFailed, captureEnded, recordingEnded, interruptionFound, endingAcknowledged
 } = recordingSlice.actions
 
 export const selectIsRecording = state => state.recording.sessionId !== null

@@ -10,7 +10,7 @@ test('a healthy recording raises no alert through a breakdown and a drop', async
 })
 
 for (const [alert, changes, durationMs] of [['stalled', { isStalled: true }, 2500], ['silent', { signal: 'silent' }, 10_000], ['clipping', { signal: 'hot' }, 1000]]) {
-  test(`${JSON.stringify(changes)} raises the ${alert} alert with one vibration`, async () => {
+  test(`a ${alert} input raises its alert with one vibration`, async () => {
     const { audioInput, clock, haptics, getAlerts } = await launchAndRecord()
     audioInput.setState(changes)
     await clock.advance(durationMs)

@@ -53,13 +53,13 @@ test('room audio between an unplug and an unnoticed replug is discarded', async 
   assert.deepEqual([getSession().endReason, getSession().durationMs], ['unplugged', 1000])
 })
 
-for (const [endReason, interrupt] of [
-  ['format-changed', audioInput => audioInput.setState({ sampleRate: 44100 })],
-  ['format-changed', audioInput => audioInput.setState({ channelCount: 1 })],
-  ['phone-call', audioInput => audioInput.startCall()],
-  ['unplugged', audioInput => audioInput.setState({ isStalled: true, isPlugged: false })]
+for (const [cause, endReason, interrupt] of [
+  ['a new sample rate', 'format-changed', audioInput => audioInput.setState({ sampleRate: 44100 })],
+  ['a new channel count', 'format-changed', audioInput => audioInput.setState({ channelCount: 1 })],
+  ['a call', 'phone-call', audioInput => audioInput.startCall()],
+  ['an unplug without further chunks', 'unplugged', audioInput => audioInput.setState({ isStalled: true, isPlugged: false })]
 ]) {
-  test(`${interrupt} interrupts the Session as ${endReason}`, async () => {
+  test(`${cause} interrupts the Session as ${endReason}`, async () => {
     const { audioInput, clock, getSession } = await launchAndRecord()
     await clock.advance(1000)
     interrupt(audioInput)

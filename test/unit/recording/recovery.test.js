@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { getAnalysisPath } from '#app/analysis/analysis-path.js'
+import { selectEndedSession } from '#app/store/recording-slice.js'
 import { launchAndRecord, launchRecorder, readRecordedBytes, relaunch, renderExpectedBytes } from '#test/support/recording/launch-recorder.js'
 
 async function recordFor (durationMs) {
@@ -24,6 +25,17 @@ test('a Mark made just before a kill is kept, at the end of the saved audio', as
   await services.marker.pressMarkButton()
   const [session] = listSessions(await relaunch(services))
   assert.deepEqual(session.marks.map(mark => mark.atMs), [session.durationMs])
+})
+
+test('a set that was killed moments ago is offered for continuing', async () => {
+  const services = await recordFor(900)
+  assert.equal((await relaunch(services)).select(selectEndedSession).id, services.sessionId)
+})
+
+test('a set that was killed a day ago is not offered for continuing', async () => {
+  const services = await recordFor(900)
+  services.clock.setTimeMs(services.clock.getTimeMs() + 86_400_000)
+  assert.equal((await relaunch(services)).select(selectEndedSession), undefined)
 })
 
 test('a partial frame at the end of the file is left out', async () => {
