@@ -13,6 +13,7 @@ import { Button } from '#app/components/common/button.jsx'
 import { EmptyState } from '#app/components/common/empty-state.jsx'
 import { Figure } from '#app/components/common/figure.jsx'
 import { IconButton } from '#app/components/common/icon-button.jsx'
+import { PlayButton } from '#app/components/common/play-button.jsx'
 import { Row } from '#app/components/common/stack.jsx'
 import { EditTools, describeOperation } from '#app/components/editing/edit-tools.jsx'
 import { JoinSheet } from '#app/components/editing/join-sheet.jsx'
@@ -28,7 +29,8 @@ import { useServices } from '#app/hooks/use-services.js'
 import { SPACE } from '#app/styles/tokens.js'
 
 // The height of everything but the waveform, at the default text size.
-const CONTROLS_HEIGHT = 632
+const CONTROLS_HEIGHT = 640
+const WAVEFORM_HEIGHT = { min: 120, max: 300 }
 
 export function EditorPage ({ session }) {
   const [searchParams] = useSearchParams()
@@ -49,7 +51,9 @@ export function EditorPage ({ session }) {
 function Editor ({ session, editId, record }) {
   const { editor } = useServices()
   const goBack = useGoBack()
-  const waveformHeight = clampNumber(useWindowDimensions().height - CONTROLS_HEIGHT, 120, 300)
+  const { height, fontScale } = useWindowDimensions()
+  const freeHeight = height - CONTROLS_HEIGHT * fontScale
+  const waveformHeight = clampNumber(freeHeight, WAVEFORM_HEIGHT.min, WAVEFORM_HEIGHT.max)
   const draftKey = { sessionId: session.id, editId }
   const draft = useEditDraft({ sessionId: session.id, record })
   const { timeline, durationMs, lastOperation } = draft
@@ -89,6 +93,16 @@ function Editor ({ session, editId, record }) {
     playback.togglePlayback()
   }
 
+  // Where the page has to scroll, the play button moves to the footer, so that it stays in view with the waveform.
+  const isPlayButtonInFooter = freeHeight < WAVEFORM_HEIGHT.min
+  const caption = `${lastOperation ? describeOperation(lastOperation) : 'Drag the handles to select.'}\nThe original stays as it is.`
+  const footer = (
+    <Row gap='md'>
+      {isPlayButtonInFooter && <PlayButton subject='edit' isPlaying={playback.isPlaying} onPress={togglePlayback} />}
+      <Button variant='primary' label={editId ? 'Save as new edit' : 'Save edit'} isDisabled={!draft.hasChanges} isBusy={save.isPending} onPress={save.run} style={styles.saveButton} />
+    </Row>
+  )
+
   return (
     <Page
       title={editId ? record.title : 'Edit'}
@@ -100,7 +114,7 @@ function Editor ({ session, editId, record }) {
           <IconButton icon={Redo} iconSize={22} label='Redo' isDisabled={!draft.canRedo} onPress={redo.run} />
         </Row>
       }
-      footer={<Button variant='primary' label={editId ? 'Save as new edit' : 'Save edit'} isDisabled={!draft.hasChanges} isBusy={save.isPending} onPress={save.run} />}
+      footer={footer}
       contentStyle={styles.content}
     >
       <Row isSpread canWrap>
@@ -110,12 +124,7 @@ function Editor ({ session, editId, record }) {
       </Row>
       <RangeEditor ref={rangeEditor} {...{ timeline, selection, playback }} marks={draft.marks} height={waveformHeight} onSelect={selection => setChoice({ timeline, selection })} />
       <EditTools isEverythingSelected={isWholeSelection(selection, durationMs)} onChoose={applyTool} />
-      <TransportRow
-        playback={playback}
-        subject='edit'
-        caption={`${lastOperation ? describeOperation(lastOperation) : 'Drag the handles to select.'}\nThe original stays as it is.`}
-        onToggle={togglePlayback}
-      />
+      <TransportRow playback={playback} subject='edit' caption={caption} hasButton={!isPlayButtonInFooter} onToggle={togglePlayback} />
       {openSheet === 'join' && <JoinSheet session={session} timeline={timeline} onJoin={applyJoin} onClose={() => setOpenSheet(null)} />}
       {openSheet === 'exit' && (
         <ActionSheet
@@ -133,5 +142,6 @@ function Editor ({ session, editId, record }) {
 
 const styles = StyleSheet.create({
   content: { gap: SPACE.md },
+  saveButton: { flex: 1 },
   historyButtons: { marginRight: -SPACE.md }
 })

@@ -43,6 +43,16 @@ export async function editor ({ phone, capture }) {
 
   await phone.pressButton('Close')
   await capture('editor-exit')
+  await phone.page.getByText('Keep for later').click()
+
+  const joins = Array(79).fill({ type: 'join', startMs: 0, endMs: 270000, durationMs: 2000 })
+  await phone.evaluate(({ services }, { sessionId, joins }) => services.editor.applyOperations({ sessionId }, joins), { sessionId: session.id, joins })
+  await phone.navigate(paths.editor(session.id))
+  await typeEdge(phone, 'Start', '5:41:15.2')
+  await typeEdge(phone, 'End', '5:41:17.7')
+  await phone.pressButton('Zoom to selection')
+  await capture('editor-six-hours')
+
   await phone.navigate(paths.editor(session.id, 'deleted'))
   await capture('editor-deleted')
 }
@@ -57,16 +67,17 @@ export async function clips ({ phone, capture }) {
   await phone.pressButton('Change moment')
   await capture('clip-moments')
   await phone.page.getByText('Drop', { exact: true }).first().click()
+  await phone.page.getByRole('radio', { name: '15 s' }).click()
   await phone.page.getByRole('radio', { name: 'Video' }).click()
   await phone.page.getByRole('switch', { name: 'Vertical 9:16' }).click()
   await phone.page.getByRole('textbox', { name: 'Title' }).fill('The one where the whole room sang along')
   await phone.pressButton('Save clip')
   await capture('clip-rendering')
 
-  await phone.page.getByText('Your clip is saved with the session.').waitFor({ timeout: 240000 })
+  await phone.page.getByText(/^Making video clip/).waitFor({ state: 'hidden', timeout: 240000 })
   await phone.navigate(paths.session(session.id))
   await phone.page.getByRole('button', { name: /^Clip Drop at/ }).nth(1).click()
-  await phone.page.getByText(/is in Clips/).waitFor()
+  await phone.page.getByRole('button', { name: /is in Clips$/ }).waitFor()
   await phone.page.getByRole('button', { name: /^Play Drop at/ }).last().scrollIntoViewIfNeeded()
   await capture('clip-sections')
 

@@ -10,6 +10,7 @@ export function useHighlights (session) {
     queryKey: ['highlights', session.id],
     queryFn: ({ signal }) => highlights.findHighlights(session.id, { signal }),
     enabled: session.state !== 'recording',
-    staleTime: Infinity
+    staleTime: Infinity,
+    gcTime: Infinity
   })
 }

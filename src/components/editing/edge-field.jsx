@@ -39,14 +39,14 @@ export function EdgeField ({ label, atMs, durationMs, stepMs, positionMs, onStep
     <View style={[styles.field, { flexBasis: MIN_FIELD_WIDTH * Math.max(1, fontScale) }]}>
       <Row style={styles.heading}>
         <Text variant='label'>{label}</Text>
-        <Touchable label={`Set ${name} at playhead`} hitSlop={{ top: 16 }} onPress={() => onJump(positionMs.get())} style={styles.playheadAction}>
+        <Touchable label={`Set ${name} at playhead`} onPress={() => onJump(positionMs.get())} style={styles.playheadAction}>
           <Text variant='label' tone='text' style={styles.link}>Set here</Text>
         </Touchable>
       </Row>
       <View style={styles.frame}>
         <RepeatButton icon={Minus} label={`Move ${name} earlier`} onStep={multiple => onStep(-1, multiple * stepMs)} />
         <Touchable label={`${label} ${timeText}`} accessibilityHint='Type a time' onPress={() => setIsTyping(true)} style={styles.value}>
-          <Text variant={timeText.length > 8 ? 'caption' : 'body'} tone='text'>{timeText}</Text>
+          <Text variant={timeText.length > 8 ? 'caption' : 'body'} tone='text' numberOfLines={1} adjustsFontSizeToFit>{timeText}</Text>
         </Touchable>
         <RepeatButton icon={Plus} label={`Move ${name} later`} onStep={multiple => onStep(1, multiple * stepMs)} />
       </View>
@@ -89,8 +89,8 @@ function RepeatButton ({ icon, label, onStep }) {
 
 const useStyles = createThemedStyles(colors => ({
   field: { flexGrow: 1, maxWidth: '100%' },
-  heading: { gap: 0 },
-  playheadAction: { minHeight: 28, justifyContent: 'center', paddingHorizontal: SPACE.md },
+  heading: { gap: 0, marginBottom: -SPACE.xs },
+  playheadAction: { minHeight: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: SPACE.md },
   link: { textDecorationLine: 'underline' },
   frame: { flexDirection: 'row', alignItems: 'center', minHeight: 52, borderWidth: 1, borderColor: colors.border },
   value: { flex: 1, minHeight: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' }

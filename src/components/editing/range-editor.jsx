@@ -70,7 +70,7 @@ export function RangeEditor ({ ref, timeline, marks, selection, minLengthMs = 10
         <IconButton icon={MoveHorizontal} label='Zoom to selection' onPress={() => showRange(selection)} />
         <IconButton icon={ZoomIn} label='Zoom in' isDisabled={drawnViewport.spanMs <= MIN_SPAN_MS} onPress={() => zoomBy(ZOOM_FACTOR)} />
       </Row>
-      <Row canWrap style={styles.fields}>
+      <Row canWrap>
         {Object.entries(EDGE_LABELS).map(([edge, label]) => (
           <EdgeField
             key={edge}
@@ -90,6 +90,5 @@ export function RangeEditor ({ ref, timeline, marks, selection, minLengthMs = 10
 
 const styles = StyleSheet.create({
   toolbar: { gap: 0, marginRight: -SPACE.sm },
-  length: { flex: 1 },
-  fields: { columnGap: SPACE.md }
+  length: { flex: 1 }
 })

@@ -16,7 +16,8 @@ export function useTimelinePlayback ({ timeline, offsetMs = 0 }) {
   const key = useId()
   const [positionMs] = useState(() => createObservable(Math.max(0, offsetMs)))
   const currentTimeline = useRef(null)
-  const isPlaying = useSelector(state => selectPlayer(state).previewKey === key && selectPlayer(state).isPlaying)
+  const selectIsPlaying = state => selectPlayer(state).previewKey === key && selectPlayer(state).isPlaying
+  const isPlaying = useSelector(selectIsPlaying)
 
   useEffect(() => {
     currentTimeline.current = timeline
@@ -37,8 +38,9 @@ export function useTimelinePlayback ({ timeline, offsetMs = 0 }) {
     if (currentTimeline.current === timeline) await player.playPreview({ key, source, atMs: isPlayable(atMs) ? atMs - offsetMs : 0 })
   })
 
+  // It reads the store, since a preview that has just stopped leaves the user's own Asset loaded in the player.
   function seekTo (atMs) {
-    if (isPlaying && isPlayable(atMs)) player.seekTo(atMs - offsetMs)
+    if (selectIsPlaying(store.getState()) && isPlayable(atMs)) player.seekTo(atMs - offsetMs)
     else player.stopPreview(key)
     positionMs.set(atMs)
   }

@@ -1,5 +1,6 @@
 import { describe, expect, test } from '@jest/globals'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { getOriginalAsset } from '#app/library/assets.js'
 import { paths } from '#app/paths.js'
 import { addToneSession } from '#test/support/editing/editing-services.js'
 import { renderApp } from '#test/support/render-app.jsx'
@@ -110,6 +111,30 @@ describe('Editor', () => {
     await waitFor(() => expect(app.devices.audioOutput.isOpen()).toBe(true))
     const { left } = await act(() => app.devices.audioOutput.advance(100))
     expect(Math.max(...left.subarray(0, 4800))).toBeLessThan(0.001)
+  })
+
+  test('the playhead moves without a React render', async () => {
+    const app = await openEditor()
+    await pressButton('Play edit')
+    await screen.findByRole('button', { name: 'Pause edit' })
+    await waitFor(() => expect(screen.queryByText('Reading the waveform…')).toBeNull())
+    const listProps = () => screen.getByRole('slider', { name: /^Playhead/ }).findAll(() => true).concat(screen.getByLabelText('Playhead')).map(node => node.props)
+    await act(() => app.devices.audioOutput.advance(500))
+    const propsBefore = listProps()
+
+    await act(() => app.devices.audioOutput.advance(2000))
+
+    expect(app.services.player.positionMs.get()).toBeGreaterThan(2000)
+    expect(listProps().filter((props, index) => props !== propsBefore[index])).toHaveLength(0)
+  })
+
+  test('an operation during a preview leaves the position of the displaced session unchanged', async () => {
+    const app = await openEditor()
+    await act(() => app.services.player.playAsset(getOriginalAsset(app.session), { atMs: 1000 }))
+    await pressButton('Play edit')
+    await screen.findByRole('button', { name: 'Pause edit' })
+    await pressButton('Fade in')
+    expect(app.services.player.positionMs.get()).toBe(1000)
   })
 
   test('leaving stops playback', async () => {
