@@ -11,7 +11,7 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput)
  */
 export function LiveText ({ observable, formatValue, characterCount, label, variant, tone, hasGlow, align = 'left', style }) {
   const text = useObservableSharedValue(observable, formatValue)
-  const animatedProps = useAnimatedProps(() => ({ text: text.get() }), [text])
+  const animatedProps = useAnimatedProps(() => ({ text: text.get() }))
   const appearance = useTextAppearance({ variant, tone, hasGlow })
 
   return (

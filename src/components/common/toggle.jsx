@@ -11,7 +11,7 @@ export function Toggle ({ label, value, onChange, isDisabled }) {
   const styles = useStyles()
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: DURATION_MS.color }) }]
-  }), [value])
+  }))
 
   return (
     <Touchable role='switch' label={label} aria-checked={value} isDisabled={isDisabled} onPress={() => onChange(!value)} style={styles.target}>

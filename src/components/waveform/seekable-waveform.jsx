@@ -36,7 +36,7 @@ export function SeekableWaveform ({ waveform, marks = NO_MARKS, durationMs, posi
       opacity: hasPlayhead || dragFraction.get() !== null ? 1 : 0,
       transform: [{ translateX: fraction * Math.max(0, width - 2) }]
     }
-  }, [dragFraction, playedMs, durationMs, hasPlayhead, width])
+  })
 
   const seekByStep = direction => onSeek(clampNumber(positionMs.get() + direction * ACCESSIBILITY_STEP_MS, 0, durationMs))
 
