@@ -15,7 +15,7 @@ export function createAccount ({ store, auth, api, userCache }) {
   let subscriptions = []
   let credentialUid = null
   let isChangingAccount = false
-  // Counts the changes of the User record, so that a slow refresh cannot undo a later one.
+  // Counts the changes of the User record and the credential, so that a slow refresh cannot undo a later one.
   let revision = 0
   // A code works once, so its result is kept until Firebase has accepted the token.
   let redemption = null
@@ -42,6 +42,7 @@ export function createAccount ({ store, auth, api, userCache }) {
 
   function handleCredentialChange (uid) {
     credentialUid = uid
+    revision += 1
     if (isChangingAccount) return
     if (isCredentialLost()) store.dispatch(signInExpired())
     else refreshUser()

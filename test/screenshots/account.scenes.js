@@ -102,5 +102,6 @@ export async function privacyAndDeletion ({ phone, capture }) {
   await setOnline(phone, true)
   await phone.evaluate(({ devices }) => devices.auth.signOut())
   await phone.navigate(paths.settings)
+  await waitForText(phone, 'Your sign-in has expired')
   await capture('sign-in-expired')
 }

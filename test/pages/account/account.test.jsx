@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { paths } from '#app/paths.js'
-import { recordingStarted } from '#app/store/recording-slice.js'
+import { recordingStarted, selectIsRecording } from '#app/store/recording-slice.js'
 import { TEST_CODE, TEST_EMAIL } from '#test/support/devices/account.js'
 import { createFunctionError } from '#test/support/fake-functions.js'
 import { renderApp } from '#test/support/render-app.jsx'
@@ -107,6 +107,24 @@ describe('Sign-in', () => {
     act(() => app.devices.auth.credential.set(null))
     await pressButton('Sign in again')
     expect(await screen.findByDisplayValue(TEST_EMAIL)).toBeOnTheScreen()
+  })
+
+  test('an expired sign-in does not offer sign-out while offline', async () => {
+    const app = await renderPage(paths.purchase)
+    act(() => app.devices.auth.credential.set(null))
+    act(() => app.devices.network.setOnline(false))
+    expect(await screen.findByRole('button', { name: 'Needs internet' })).toBeDisabled()
+  })
+
+  test('losing the credential does not end a recording', async () => {
+    const app = await renderPage(paths.record)
+    await app.advanceClock(200)
+    await pressButton('Start recording')
+    await app.advanceClock(500)
+    act(() => app.devices.auth.credential.set(null))
+    await app.advanceClock(500)
+    expect(selectIsRecording(app.services.store.getState())).toBe(true)
+    expect(app.getPath()).toBe(paths.recording)
   })
 
   test("sign-out keeps an account's recordings and hides them from another account", async () => {

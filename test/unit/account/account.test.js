@@ -151,6 +151,14 @@ test('a refresh that arrives after sign-out is ignored', async () => {
   assert.equal(app.select(selectAccountStatus), 'signedOut')
 })
 
+test('a refresh that arrives after the credential was lost leaves the sign-in expired', async () => {
+  const app = await launchAccount()
+  const finishRefresh = await deferRefresh(app)
+  app.auth.credential.set(null)
+  await finishRefresh()
+  assert.equal(app.select(selectIsSignInExpired), true)
+})
+
 test('a refresh that started before a purchase does not undo the unlock', async () => {
   const app = await launchAccount()
   const finishRefresh = await deferRefresh(app)
