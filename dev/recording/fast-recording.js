@@ -5,6 +5,7 @@ import { selectAlerts, selectIsRecording } from '#app/store/recording-slice.js'
 // What a phone's storage keeps up with. Without this limit, input faster than real time would overflow the write queue.
 const MAX_UNSAVED_MS = 500
 const WRITE_WAIT_MS = 1000
+const INPUT_RATING_DELAY_MS = 500
 
 /** Plays chunks through the simulated mixer as fast as the disk allows. The services run on a manual clock. */
 export function createFastRecording ({ store, clock, audioInput, inputMonitor, recorder }) {
@@ -38,6 +39,8 @@ export function createFastRecording ({ store, clock, audioInput, inputMonitor, r
       await playChunk(chunk)
       if (!['opening', 'no-signal'].includes(selectStartBlocker(store.getState()))) break
     }
+    // An input without any chunk is rated only by the monitor's timer.
+    await clock.advance(INPUT_RATING_DELAY_MS)
     return recorder.start()
   }
 

@@ -37,8 +37,6 @@ export function createAudioRoute ({ nativeModule, eventEmitter }) {
      */
     forceSpeaker: () => nativeModule.forceSpeaker(),
 
-    releaseSpeaker: () => nativeModule.releaseSpeaker(),
-
     /**
      * Android only: calls `listener({ type })` with 'routeChanged' or 'headphonesRemoved'. On iOS the audio
      * library reports both. Returns the function that unsubscribes.
