@@ -14,17 +14,23 @@ export function NoticeHost () {
   const { notices } = useServices()
   const flashMessage = useRef(null)
 
-  useEffect(() => notices.subscribe(({ tone, message }) => {
-    flashMessage.current?.showMessage({
-      tone,
-      message,
-      duration: Math.max(MIN_DURATION_MS, message.length * READING_MS_PER_CHARACTER),
-      dismiss: () => flashMessage.current?.hideMessage()
+  // The library's own timer would outlive this component.
+  useEffect(() => {
+    let hideTimer
+    const dismiss = () => flashMessage.current?.hideMessage()
+    const unsubscribe = notices.subscribe(({ tone, message }) => {
+      flashMessage.current?.showMessage({ tone, message, dismiss })
+      AccessibilityInfo.announceForAccessibility(message)
+      clearTimeout(hideTimer)
+      hideTimer = setTimeout(dismiss, Math.max(MIN_DURATION_MS, message.length * READING_MS_PER_CHARACTER))
     })
-    AccessibilityInfo.announceForAccessibility(message)
-  }), [notices])
+    return () => {
+      unsubscribe()
+      clearTimeout(hideTimer)
+    }
+  }, [notices])
 
-  return <FlashMessage ref={flashMessage} position='top' canRegisterAsDefault={false} MessageComponent={NoticeMessage} />
+  return <FlashMessage ref={flashMessage} position='top' autoHide={false} canRegisterAsDefault={false} MessageComponent={NoticeMessage} />
 }
 
 function NoticeMessage ({ message: { tone, message, dismiss } }) {
