@@ -38,7 +38,7 @@ export function ConnectionsPage () {
           action={{ label: 'Choose a session', onPress: () => navigate(paths.library) }}
         />
       )}
-      <Banner icon={Lock} message='Nothing is uploaded until you tap Publish. Boothtape never sees your passwords, and keeps each sign-in in this phone’s secure storage.' />
+      <Banner icon={Lock} message='Nothing is uploaded until you tap Publish. Each sign-in is kept in this phone’s secure storage.' />
     </Page>
   )
 }

@@ -7,7 +7,7 @@ export const REDIRECT_URI = 'boothtape://oauth'
 const createRandomText = () => bytesToHex(crypto.getRandomValues(new Uint8Array(32)))
 
 /** The S256 challenge of RFC 7636. */
-export function getCodeChallenge (codeVerifier) {
+function getCodeChallenge (codeVerifier) {
   const base64 = btoa(String.fromCharCode(...sha256(utf8ToBytes(codeVerifier))))
   return base64.replace(/\+/g, '-').replace(/\//g, '_').replace(/=/g, '')
 }

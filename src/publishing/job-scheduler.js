@@ -14,7 +14,7 @@ const MAX_FAILURES_WITHOUT_PROGRESS = 20
 const getBackoffMs = count => Math.min(FIRST_DELAY_MS * 2 ** (count - 1), MAX_DELAY_MS)
 
 /** Decides when each active job runs, from the store alone: one upload at a time, oldest first. */
-export function createJobScheduler ({ store, clock, jobs, jobRunner }) {
+export function createJobScheduler ({ store, clock, keepAwake, jobs, jobRunner }) {
   const runs = new Map()
   const cancelDelayByJobId = new Map()
   const countsByJobId = new Map()
@@ -54,11 +54,15 @@ export function createJobScheduler ({ store, clock, jobs, jobRunner }) {
 
   function startRun (job) {
     const abortController = new AbortController()
+    const isUpload = job.uploadedAt === null
+    // The system suspends the app, and so the upload, when the screen locks.
+    if (isUpload) keepAwake.activate()
     const ended = runAttempt(job, abortController.signal).finally(() => {
       runs.delete(job.id)
+      if (isUpload) keepAwake.deactivate()
       queueUpdate()
     })
-    runs.set(job.id, { abortController, ended, isUpload: job.uploadedAt === null })
+    runs.set(job.id, { abortController, ended, isUpload })
   }
 
   async function runAttempt (job, signal) {

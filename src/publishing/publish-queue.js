@@ -9,11 +9,11 @@ import { findLimitErrors } from './publish-limits.js'
 import { createUploadFiles } from './upload-files.js'
 
 /** The user's commands on PublishJobs. `publish` is the only code that creates one. */
-export function createPublishQueue ({ store, clock, notices, library, mediaStore, assetAudio, exporter, connections, publisher }) {
+export function createPublishQueue ({ store, clock, keepAwake, notices, library, mediaStore, assetAudio, exporter, connections, publisher }) {
   const jobs = createJobRecords({ library })
   const uploadFiles = createUploadFiles({ library, jobs, mediaStore, assetAudio, exporter })
   const jobRunner = createJobRunner({ store, clock, notices, jobs, uploadFiles, connections, publisher })
-  const scheduler = createJobScheduler({ store, clock, jobs, jobRunner })
+  const scheduler = createJobScheduler({ store, clock, keepAwake, jobs, jobRunner })
 
   function getConnectedService (serviceId) {
     const target = selectTarget(store.getState(), serviceId)

@@ -42,7 +42,7 @@ export async function showConnections ({ phone, capture }) {
   await capture('connections')
 
   await phone.pressButton('Connect Cloud drive B')
-  await waitForText(phone, 'Sign in in your browser')
+  await waitForText(phone, 'Finish in your browser')
   await capture('connections-system-browser')
   await phone.pressButton('Cancel')
   await setNetwork(phone, { isOnline: false })
@@ -97,6 +97,26 @@ export async function showPublish ({ phone, capture }) {
   await capture('publish-on-session')
 }
 
+export async function showPublishChoices ({ phone, capture }) {
+  const { page } = phone
+  await phone.signIn()
+  const createMaster = (id, title) => ({ id, title, durationMs: 8000, editId: null, targetLufs: -9, ceilingDb: -1, renderedPath: null })
+  const masters = [createMaster('streaming', 'Streaming master'), createMaster('club', 'Club master')]
+  const session = await phone.addSession({ audioMs: 8000, masters })
+  await phone.navigate(paths.publish(session.id))
+  await connectService(phone, 'Mix platform')
+  await connectService(phone, 'Video platform')
+  await page.getByText('Format for Video platform').scrollIntoViewIfNeeded()
+  await capture('publish-masters')
+
+  await page.getByRole('radio', { name: 'Original' }).click()
+  await phone.pressButton('Publish')
+  await waitForText(phone, 'Preparing for Video platform')
+  await capture('publish-preparing')
+  await waitForText(phone, 'Published to Video platform')
+  await capture('publish-two-links')
+}
+
 export async function showLive ({ phone, capture }) {
   const { page } = phone
   await phone.signIn()
@@ -117,15 +137,18 @@ export async function showLive ({ phone, capture }) {
   await capture('live-offline')
   await setNetwork(phone, {})
   await phone.pressButton('Go live when I start recording')
-  await page.getByText('Start goes live on').scrollIntoViewIfNeeded()
+  await page.getByText('On · Default stream key').scrollIntoViewIfNeeded()
   await capture('live-on-record-setup')
 
   await phone.evaluate(({ services }) => services.recorder.start())
   await phone.navigate(paths.recording)
   await waitForText(phone, /[1-9]\d+ kbps/)
   await capture('live-recording')
+  await setLiveFault(phone, 'slow')
+  await waitForText(phone, 'Slow network')
+  await capture('live-slow')
   await setLiveFault(phone, 'down')
-  await waitForText(phone, 'Reconnecting')
+  await waitForText(phone, 'Retrying')
   await capture('live-reconnecting')
   await waitForText(phone, 'Stream failed')
   await capture('live-failed')

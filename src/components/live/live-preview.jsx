@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useSelector } from 'react-redux'
+import { convertDbToGain } from '#app/audio/decibels.js'
 import { Panel } from '#app/components/common/panel.jsx'
 import { Column, Row } from '#app/components/common/stack.jsx'
 import { Text } from '#app/components/common/text.jsx'
@@ -12,7 +13,7 @@ import { selectRecordingSession } from '#app/store/recording-slice.js'
 
 const SILENCE = Array(BAR_COUNT).fill(0)
 
-const appendLevel = (levels, levelDb) => [...levels.slice(1), 10 ** (levelDb / 20)]
+const appendLevel = (levels, level) => [...levels.slice(1), level]
 
 /** The stream's title card, moved by the mixer's signal. */
 export function LivePreview () {
@@ -37,8 +38,8 @@ export function LivePreview () {
 function InputWaveform () {
   const { inputMonitor } = useServices()
   const [waveform, setWaveform] = useState({ peaks: SILENCE, bass: SILENCE })
-  useEffect(() => inputMonitor.levels.subscribe(({ peakDb, rmsDb }) => {
-    setWaveform(({ peaks, bass }) => ({ peaks: appendLevel(peaks, peakDb), bass: appendLevel(bass, rmsDb) }))
+  useEffect(() => inputMonitor.chunks.subscribe(({ levels: { peakDb, power } }) => {
+    setWaveform(({ peaks, bass }) => ({ peaks: appendLevel(peaks, convertDbToGain(peakDb)), bass: appendLevel(bass, Math.sqrt(power)) }))
   }), [inputMonitor])
 
   return <Waveform waveform={waveform} height={96} barCount={BAR_COUNT} />

@@ -15,7 +15,7 @@ export function LiveRow () {
   const isOnline = useSelector(selectIsOnline)
   const destinationName = useSelector(selectLiveDestinationName)
   const isOn = destinationName !== null
-  const note = isOn ? `Start goes live on ${destinationName}` : 'Off'
+  const note = isOn ? `On · ${destinationName}` : 'Off'
 
   return (
     <ListRow icon={Radio} title='Stream live' subtitle={isOnline ? note : 'Needs internet'} subtitleTone={isOn && !isOnline ? 'warning' : undefined}>

@@ -17,9 +17,10 @@ import { SPACE } from '#app/styles/tokens.js'
 
 function describeStatus ({ phase, retryCount, bitrateKbps, isSlow }) {
   if (phase === 'connecting') return { tone: 'muted', title: 'Going live', detail: 'Connecting' }
-  if (phase === 'retrying') return { tone: 'warning', title: `Reconnecting ${retryCount} of ${MAX_RETRY_COUNT}`, detail: 'Still recording' }
+  if (phase === 'retrying') return { tone: 'warning', title: `Retrying ${retryCount}/${MAX_RETRY_COUNT}`, detail: 'Still recording' }
   if (phase === 'failed') return { tone: 'accent', title: 'Stream failed', detail: 'Still recording' }
-  return { tone: isSlow ? 'warning' : 'success', title: isSlow ? 'Live · Slow network' : 'Live · Good', detail: `${bitrateKbps} kbps` }
+  if (isSlow) return { tone: 'warning', title: 'Live · Slow network', detail: `${bitrateKbps} kbps` }
+  return { tone: 'success', title: 'Live · Good', detail: bitrateKbps > 0 ? `${bitrateKbps} kbps` : 'Measuring bitrate' }
 }
 
 /** Bitrate and health while a stream runs. */

@@ -1,34 +1,46 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines'
 import Cloud from 'lucide-react-native/icons/cloud'
 import MonitorPlay from 'lucide-react-native/icons/monitor-play'
-import Unlink from 'lucide-react-native/icons/unlink'
 import { useState } from 'react'
+import { View, useWindowDimensions } from 'react-native'
 import { useSelector } from 'react-redux'
 import { formatCount } from '#app/common/format.js'
 import { Button } from '#app/components/common/button.jsx'
 import { ConfirmSheet } from '#app/components/common/confirm-sheet.jsx'
-import { IconButton } from '#app/components/common/icon-button.jsx'
 import { ListRow } from '#app/components/common/list-row.jsx'
+import { Row } from '#app/components/common/stack.jsx'
 import { useAction } from '#app/hooks/use-action.js'
 import { useServices } from '#app/hooks/use-services.js'
 import { selectActiveJobs } from '#app/store/publishing-slice.js'
+import { createThemedStyles } from '#app/styles/theme.js'
+import { SPACE } from '#app/styles/tokens.js'
 import { ConnectButton } from './connect-button.jsx'
 import { describeTarget } from './describe-target.js'
 
 const ICON_BY_SERVICE = { mixPlatform: AudioLines, videoPlatform: MonitorPlay, driveA: Cloud, driveB: Cloud }
+const MAX_INLINE_FONT_SCALE = 1.3
 
 export function ConnectionRow ({ target }) {
   const [isConfirming, setIsConfirming] = useState(false)
-  const disconnectProps = { onPress: () => setIsConfirming(true) }
-  const disconnectLabel = `Disconnect ${target.name}`
+  const styles = useStyles()
+  const { fontScale } = useWindowDimensions()
+  const canConnect = Boolean(target.service) && target.state !== 'connected'
+  const canDisconnect = target.state !== 'disconnected'
+  // Two buttons, or large text, leave no room for the name beside them.
+  const areButtonsBelow = (canConnect && canDisconnect) || fontScale > MAX_INLINE_FONT_SCALE
 
+  // The layout changes by style alone: remounting ConnectButton would cancel its sign-in.
   return (
-    <ListRow icon={ICON_BY_SERVICE[target.id]} title={target.name} {...describeTarget(target)}>
-      {target.state === 'connected' && <Button isCompact label='Disconnect' accessibilityLabel={disconnectLabel} {...disconnectProps} />}
-      {target.state !== 'connected' && target.service && <ConnectButton target={target} />}
-      {target.state === 'expired' && <IconButton icon={Unlink} iconSize={18} tone='muted' label={disconnectLabel} {...disconnectProps} />}
+    <View style={!areButtonsBelow && styles.inlineRow}>
+      <View style={!areButtonsBelow && styles.inlineText}>
+        <ListRow icon={ICON_BY_SERVICE[target.id]} title={target.name} {...describeTarget(target)} />
+      </View>
+      <Row canWrap={areButtonsBelow} style={areButtonsBelow ? styles.buttonsBelow : styles.inlineButtons}>
+        {canConnect && <ConnectButton target={target} />}
+        {canDisconnect && <Button isCompact label='Disconnect' accessibilityLabel={`Disconnect ${target.name}`} onPress={() => setIsConfirming(true)} />}
+      </Row>
       {isConfirming && <DisconnectSheet target={target} onClose={() => setIsConfirming(false)} />}
-    </ListRow>
+    </View>
   )
 }
 
@@ -51,3 +63,10 @@ function DisconnectSheet ({ target, onClose }) {
     />
   )
 }
+
+const useStyles = createThemedStyles(colors => ({
+  inlineRow: { flexDirection: 'row' },
+  inlineText: { flex: 1 },
+  inlineButtons: { paddingLeft: SPACE.sm, borderTopWidth: 1, borderTopColor: colors.divider },
+  buttonsBelow: { paddingLeft: SPACE.xxl, paddingBottom: SPACE.md }
+}))

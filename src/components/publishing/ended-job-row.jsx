@@ -70,7 +70,7 @@ function RetryActions ({ job, target }) {
       <Row>
         {target.state === 'connected'
           ? <Button isCompact label='Retry' accessibilityLabel={`Retry the upload to ${target.name}`} onPress={retry.run} />
-          : <ConnectButton target={target} onConnected={() => publishQueue.retry(job)} />}
+          : <ConnectButton target={target} onConnected={job.state === 'failed' ? retry.run : undefined} />}
       </Row>
     </>
   )

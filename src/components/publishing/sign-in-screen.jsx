@@ -28,7 +28,7 @@ export function SignInScreen ({ serviceId }) {
 
   return (
     <Sheet title={`Connect ${request.title}`} isDismissable={false} onClose={signInPrompt.cancel}>
-      <Text tone='muted'>Sign in in your browser. It brings you back here when you are done.</Text>
+      <Text tone='muted'>Finish in your browser. It brings you back here when you have signed in.</Text>
       <Button label='Cancel' onPress={signInPrompt.cancel} />
     </Sheet>
   )

@@ -12,7 +12,7 @@ export function TagField ({ tags, tagText, error, onChange }) {
     <Column>
       <TextField
         label='Tags'
-        placeholder='techno, vinyl'
+        placeholder='Add tags, with commas between'
         value={tagText}
         error={error}
         autoCapitalize='none'

@@ -1,5 +1,5 @@
-import { describe, expect, test } from '@jest/globals'
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
+import { describe, expect, jest, test } from '@jest/globals'
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native'
 import convertRequestBody from 'react-native/Libraries/Network/convertRequestBody'
 import { createRequestBodyEncoder } from '#app/device/publishing/request-body.js'
 import { createSignInWebView } from '#app/device/publishing/sign-in-web-view.jsx'
@@ -13,7 +13,7 @@ const TRACKS = [{ id: 'track', atMs: 0, artist: 'Artist', title: 'Title', source
 
 async function pressButton (name, role = 'button') {
   const button = await screen.findByRole(role, { name })
-  await act(async () => fireEvent.press(button))
+  await act(async () => { fireEvent.press(button) })
 }
 
 async function connectService (app, name, label = 'Connect') {
@@ -66,6 +66,14 @@ describe('Publish', () => {
     fireEvent.changeText(screen.getByLabelText('Tags'), 'techno')
     await pressButton('Publish')
     expect(listJobs()[0].details).toEqual({ title: 'Basement closing set', description: '0:00 Artist - Title', tags: ['techno'] })
+  })
+
+  test('the file named in the address is chosen ahead of the latest Master', async () => {
+    const app = await renderApp()
+    const masters = ['first', 'latest'].map(id => ({ id, title: `The ${id} master`, durationMs: 500, editId: null, renderedPath: null }))
+    const session = await app.addSession({ audioMs: 500, masters })
+    await app.navigate(paths.publish(session.id, { kind: 'master', id: 'first' }))
+    expect(await screen.findByRole('radio', { name: 'The first master' })).toBeChecked()
   })
 
   test('Library shows the Published badge after the upload', async () => {
@@ -134,7 +142,7 @@ test('Disconnect asks, and then offers Connect again', async () => {
   await app.navigate(paths.connections)
   await connectService(app, 'Mix platform')
   await pressButton('Disconnect Mix platform')
-  await pressButton(/^Disconnect$/)
+  fireEvent.press(within(screen.getByLabelText('Disconnect Mix platform?')).getByRole('button', { name: 'Disconnect' }))
   expect(await screen.findByRole('button', { name: 'Connect Mix platform' })).toBeOnTheScreen()
 })
 

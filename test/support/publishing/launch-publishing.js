@@ -2,6 +2,7 @@ import { REDIRECT_URI } from '#app/publishing/authorization.js'
 import { composePublishing } from '#app/publishing/compose.js'
 import { networkChanged } from '#app/store/network-slice.js'
 import { createFakeSecureStore } from '#dev/account/fake-secure-store.js'
+import { createFakeSystem } from '#dev/fakes/fake-system.js'
 import { createPublishingTestDevices } from '../devices/publishing.js'
 import { addFaultInjection } from '../fault-injection.js'
 import { launchMemoryCore } from '../memory-core.js'
@@ -32,6 +33,7 @@ export async function launchPublishing ({ previous, core, ...overrides } = {}) {
   const { store, library, clock } = coreServices
   const dependencies = {
     ...coreServices,
+    ...createFakeSystem(),
     ...createPublishingTestDevices({ clock, remote: previous?.remote }),
     secureStore: previous?.secureStore ?? createTestSecureStore(),
     exporter: createFakeExporter(coreServices),

@@ -9,7 +9,7 @@ import { createLocalAccount } from './local-account.js'
 const TIME_SCALE = 10
 
 /** A Clock whose delays are shorter, so that a backoff does not slow the test. */
-export function createFastClock () {
+function createFastClock () {
   const clock = createSystemClock()
   return { ...clock, schedule: (callback, delayMs) => clock.schedule(callback, delayMs / TIME_SCALE) }
 }

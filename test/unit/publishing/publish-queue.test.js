@@ -148,6 +148,23 @@ test('an upload pauses during a recording and continues after it', async () => {
   assert.equal(app.remote.sentBytes, 4000)
 })
 
+test('the screen stays awake until the upload ends', async t => {
+  const { app, asset } = await launchConnectedPublishing()
+  const calls = []
+  for (const name of ['activate', 'deactivate']) t.mock.method(app.keepAwake, name, () => calls.push([name, app.remote.sentBytes]))
+  await app.publish(asset)
+  await app.clock.advance(0)
+  assert.deepEqual(calls, [['activate', 0], ['deactivate', 4000]])
+})
+
+test('an upload that pauses for a recording releases its hold on the screen', async t => {
+  const { app } = await startHeldUpload()
+  const deactivate = t.mock.method(app.keepAwake, 'deactivate')
+  app.store.dispatch(recordingStarted('other'))
+  await app.clock.advance(0)
+  assert.equal(deactivate.mock.callCount(), 1)
+})
+
 test('a large upload waits on mobile data until the user allows it', async () => {
   const { app, job } = await queueLargeUploadOnMobileData()
   assert.equal(app.getJob(job).state, 'queued')
