@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js'
 import { UserError } from '#app/common/errors.js'
 import { formatTrackName } from './format-tracklist.js'
+import { countOccurrences } from './parsers/count-occurrences.js'
 import { findTable } from './parsers/find-table.js'
 import { isCueSheet, parseCueSheet } from './parsers/parse-cue-sheet.js'
 import { isM3uPlaylist, parseM3uPlaylist } from './parsers/parse-m3u.js'
@@ -21,13 +22,14 @@ import { sortTracks } from './track-order.js'
 const MAX_SIZE_MB = 5
 // Parsing blocks the JavaScript thread, and 5 MB of short lines would take most of a minute on Hermes.
 const MAX_LINE_COUNT = 50000
+const LINE_ENDS = ['\n', '\r', '\u0085', '\u2028', '\u2029']
 
-function assertSize (sizeBytes) {
+export function assertTracklistSize (sizeBytes) {
   if (sizeBytes > MAX_SIZE_MB * 1e6) throw new UserError(`That is over ${MAX_SIZE_MB} MB, too large for a tracklist. Export only the one set.`)
 }
 
 function assertLineCount (text) {
-  if (['\n', '\r'].some(lineEnd => text.split(lineEnd, MAX_LINE_COUNT + 1).length > MAX_LINE_COUNT)) {
+  if (LINE_ENDS.some(character => countOccurrences({ text, character, maxCount: MAX_LINE_COUNT }) === MAX_LINE_COUNT)) {
     throw new UserError(`That has over ${MAX_LINE_COUNT} lines, too many for a tracklist. Export only the one set.`)
   }
 }
@@ -47,7 +49,7 @@ function parseByContent (text) {
 
 /** Returns a ParsedTracklist, or throws a UserError. */
 export function parseTracklist (text) {
-  assertSize(text.length)
+  assertTracklistSize(text.length)
   assertLineCount(text)
   const result = parseByContent(normalizeWhitespace(text))
   if (result.entries.length > MAX_TRACK_COUNT) {
@@ -79,6 +81,6 @@ export function parseTracklistBytes (bytes) {
 export async function parseTracklistFile ({ mediaStore, path }) {
   const file = await mediaStore.get(path)
   if (!file || file.isDirectory) throw new UserError('That file could not be opened. Choose it again.')
-  assertSize(file.sizeBytes)
+  assertTracklistSize(file.sizeBytes)
   return parseTracklistBytes(await mediaStore.read(path, 0, file.sizeBytes))
 }

@@ -1,6 +1,6 @@
 import { parseTime } from '../parse-time.js'
 import { parseTrackName } from './track-name.js'
-import { containsDate, countFromEarliest, parseTimeOfDay, unwrapTimesOfDay } from './wall-clock.js'
+import { containsDate, parseTimeOfDay, readClockTimes } from './wall-clock.js'
 
 // A first track that starts later than this has a time of day.
 const MAX_FIRST_OFFSET_MS = 6 * 3600e3
@@ -9,10 +9,9 @@ const isAscending = timesMs => timesMs.every((atMs, index) => index === 0 || atM
 
 function readStartTimes ({ columns, startTexts, isSerato, isRekordbox }) {
   const offsetsMs = startTexts.map(parseTime)
-  const timesOfDayMs = startTexts.map(parseTimeOfDay)
-  const hasClockSuffix = startTexts.some((text, index) => /[a-z]/i.test(text) && offsetsMs[index] === null && timesOfDayMs[index] !== null)
+  const hasClockSuffix = startTexts.some((text, index) => /[a-z]/i.test(text) && offsetsMs[index] === null && parseTimeOfDay(text) !== null)
   const hasClockTimes = isSerato || hasClockSuffix || offsetsMs[0] > MAX_FIRST_OFFSET_MS
-  if (hasClockTimes) return { timesMs: countFromEarliest(unwrapTimesOfDay(timesOfDayMs)), hasClockTimes }
+  if (hasClockTimes) return { timesMs: readClockTimes(startTexts), hasClockTimes }
 
   // In DJ software and music players, a column named Time is the length of the track.
   const hasLengths = columns.start?.name === 'time' && (isRekordbox || !isAscending(offsetsMs.filter(atMs => atMs !== null)))

@@ -1,7 +1,11 @@
 import { XMLParser } from 'fast-xml-parser'
 import { UserError } from '#app/common/errors.js'
+import { countOccurrences } from './count-occurrences.js'
 import { parseTrackPath } from './track-name.js'
 import { countFromEarliest } from './wall-clock.js'
+
+// Tags and attributes. A history of 1,000 tracks with ten cue points each has about 32,000 and 90,000.
+const MARKUP_LIMITS = [{ character: '<', maxCount: 50000 }, { character: '=', maxCount: 150000 }]
 
 const toUpperCase = name => name.toUpperCase()
 
@@ -16,9 +20,14 @@ const xmlParser = new XMLParser({
 
 export const isXml = text => /^\s*<(?:\?xml|NML\b)/i.test(text)
 
-function parseXml (text) {
+/** The cheap checks come first, because the parser needs seconds for megabytes on Hermes. */
+function parseRootElement (text) {
+  if (!/<NML\b/i.test(text)) throw new UserError('This XML file is not from Traktor. In rekordbox, export the playlist as a text file instead.')
+  if (MARKUP_LIMITS.some(limit => countOccurrences({ text, ...limit }) === limit.maxCount)) {
+    throw new UserError('This Traktor file holds too much for a tracklist. Export only the one set.')
+  }
   try {
-    return xmlParser.parse(text.trim(), true)
+    return xmlParser.parse(text.trim(), true).NML ?? {}
   } catch (cause) {
     throw new UserError('This file is damaged or cut short. Export the history from Traktor again.', { cause })
   }
@@ -35,9 +44,7 @@ function readStartMs ({ STARTDATE: date, STARTTIME: seconds } = {}) {
 }
 
 export function parseTraktorHistory (text) {
-  const { NML: root } = parseXml(text)
-  if (root === undefined) throw new UserError('This XML file is not from Traktor. In rekordbox, export the playlist as a text file instead.')
-
+  const root = parseRootElement(text)
   const getKey = ({ VOLUME = '', DIR = '', FILE = '' } = {}) => VOLUME + DIR + FILE
   const tracksByKey = new Map((root.COLLECTION?.ENTRY ?? []).map(track => [getKey(track.LOCATION), track]))
   // The other entries were heard only in the headphones.

@@ -28,7 +28,7 @@ export function parseTimeOfDay (cellText) {
 }
 
 /** Puts each time of day on the day that is nearest to the time before it, so that a set can pass midnight. */
-export function unwrapTimesOfDay (timesMs) {
+function unwrapTimesOfDay (timesMs) {
   let previousMs = null
   return timesMs.map(timeMs => {
     if (timeMs === null) return null
@@ -40,4 +40,9 @@ export function unwrapTimesOfDay (timesMs) {
 export function countFromEarliest (timesMs) {
   const earliestMs = timesMs.reduce((minimumMs, timeMs) => Math.min(minimumMs, timeMs ?? Infinity), Infinity)
   return timesMs.map(timeMs => timeMs === null ? null : timeMs - earliestMs)
+}
+
+/** Reads times of day as milliseconds since the earliest. Text without a time gives null. */
+export function readClockTimes (timeTexts) {
+  return countFromEarliest(unwrapTimesOfDay(timeTexts.map(parseTimeOfDay)))
 }

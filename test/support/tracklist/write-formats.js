@@ -1,7 +1,7 @@
 // Writes entries as each program does, independently of the app's own exporters.
 
-const pad = number => String(number).padStart(2, '0')
-const formatClock = (seconds, separator = ':') => [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60].map(pad).join(separator)
+const padNumber = number => String(number).padStart(2, '0')
+const formatClock = (seconds, separator = ':') => [Math.floor(seconds / 3600), Math.floor(seconds / 60) % 60, seconds % 60].map(padNumber).join(separator)
 const quoteCell = text => `"${text.replace(/"/g, '""')}"`
 const escapeXml = text => text.replace(/&/g, '&amp;').replace(/"/g, '&quot;').replace(/</g, '&lt;').replace(/>/g, '&gt;')
 
@@ -43,7 +43,7 @@ function writeTraktorHistory (entries) {
 }
 
 const writeCueTracks = (entries, formatIndex) => entries.flatMap((entry, index) => [
-  `\tTRACK ${pad(index + 1)} AUDIO`, `\t\tTITLE "${entry.title}"`, `\t\tPERFORMER "${entry.artist}"`,
+  `\tTRACK ${padNumber(index + 1)} AUDIO`, `\t\tTITLE "${entry.title}"`, `\t\tPERFORMER "${entry.artist}"`,
   `\t\tFILE "/Users/dj/${index}.wav" WAVE`, `\t\tINDEX 01 ${formatIndex(entry.atMs / 1000)}`
 ])
 
@@ -52,14 +52,14 @@ export const FORMATS = {
   'typed list': { hasTimes: true, writeLines: entries => entries.map(({ atMs, artist, title }) => `${formatClock(atMs / 1000)} ${artist} - ${title}`) },
   'standard cue': {
     hasTimes: true,
-    writeLines: entries => ['TITLE "Set"', 'FILE "set.wav" WAVE', ...writeCueTracks(entries, seconds => `${pad(Math.floor(seconds / 60))}:${pad(seconds % 60)}:00`)]
+    writeLines: entries => ['TITLE "Set"', 'FILE "set.wav" WAVE', ...writeCueTracks(entries, seconds => `${padNumber(Math.floor(seconds / 60))}:${padNumber(seconds % 60)}:00`)]
   },
   'rekordbox cue': {
     hasTimes: true,
     writeLines: entries => ['REM RECORDED_BY "rekordbox-dj"', 'TITLE "Set"', 'PERFORMER "DJ"', 'FILE "set.wav" WAVE', ...writeCueTracks(entries, formatClock)]
   },
   'rekordbox text': {
-    writeLines: entries => ['#\tArtwork\tTrack Title\tArtist\tRating\tTime', ...entries.map(({ artist, title }, index) => `${index + 1}\t\t${title}\t${artist}\t     \t06:${pad(index)}`)]
+    writeLines: entries => ['#\tArtwork\tTrack Title\tArtist\tRating\tTime', ...entries.map(({ artist, title }, index) => `${index + 1}\t\t${title}\t${artist}\t     \t06:${padNumber(index)}`)]
   },
   'rekordbox M3U8': {
     writeLines: entries => ['#EXTM3U', ...entries.flatMap(({ artist, title }, index) => [`#EXTINF:372,${artist} - ${title}`, `/Users/dj/${index}.wav`])]

@@ -33,6 +33,9 @@ describe('typed list', () => {
     ['01 - Artist - Title', [null, 'Artist', 'Title']],
     ['• Artist - Title', [null, 'Artist', 'Title']],
     ['2. [2:10] Artist - Title', [130000, 'Artist', 'Title']],
+    ['2:10 2. Artist - Title', [130000, 'Artist', 'Title']],
+    ['2:10,Artist - Title', [130000, 'Artist', 'Title']],
+    ['\u200e2:10 Artist - Title', [130000, 'Artist', 'Title']],
     ['15:08 w/ Artist - Title', [908000, 'Artist', 'Title']],
     ['w/ [0:45] Artist - Title', [45000, 'Artist', 'Title']],
     ['[042] Artist - Title [Label]', [2520000, 'Artist', 'Title']],
@@ -52,6 +55,20 @@ describe('typed list', () => {
 
   test('a w/ row shares the time of the row before it', () => {
     assert.deepEqual(parseTimes('5:00 A - One', 'w/ B - Two'), [300000, 300000])
+  })
+
+  test('24-hour times count from the first track and pass midnight', () => {
+    assert.deepEqual(parseRows('23:58:00 A - One', '00:04:00 B - Two'), [[0, 'A', 'One'], [360000, 'B', 'Two']])
+  })
+
+  test('the last part of a long set keeps its offsets', () => assert.deepEqual(parseTimes('7:00:00 A - One'), [7 * 3600e3]))
+
+  test('12-hour times count from the first track and pass midnight', () => {
+    assert.deepEqual(parseRows('11:58 PM A - One', '12:04 a.m. - B - Two'), [[0, 'A', 'One'], [360000, 'B', 'Two']])
+  })
+
+  test('one artist that starts with PM keeps its name', () => {
+    assert.deepEqual(parseRows('0:00 A - One', '6:12 PM Sample - Two')[1], [372000, 'PM Sample', 'Two'])
   })
 
   test('bare numbers that count from 1 are row numbers', () => {
@@ -162,6 +179,11 @@ describe('refusals', () => {
   test('text without a track', () => assert.throws(() => parseRows('Thanks for listening'), /No tracks found/))
   test('over 1,000 tracks', () => assert.throws(() => parseTracklist('A - One\n'.repeat(1001)), /up to 1000/))
   test('over 50,000 lines', () => assert.throws(() => parseTracklist('x\r'.repeat(50001)), /over 50000 lines/))
+  test('over 50,000 Unicode line ends', () => assert.throws(() => parseTracklist('x\u2028'.repeat(50001)), /over 50000 lines/))
+  // These files are not well formed, so a refusal from the XML parser would have another message.
+  test('XML from another program, before parsing', () => assert.throws(() => parseTracklist('<?xml version="1.0"?><DJ_PLAYLISTS>'), /not from Traktor/))
+  test('50,000 XML tags, before parsing', () => assert.throws(() => parseTracklist(`<NML>${'<A>'.repeat(50000)}`), /holds too much/))
+  test('150,000 XML attributes, before parsing', () => assert.throws(() => parseTracklist(`<NML${' A=""'.repeat(150000)}>`), /holds too much/))
   test('over 5 MB', () => assert.throws(() => parseTracklist('a'.repeat(5e6 + 1)), /over 5 MB/))
   test('a binary file', () => assert.throws(() => parseTracklistBytes(Uint8Array.of(82, 73, 70, 70, 0, 0)), /not a text file/))
   test('an encoding that would garble names', () => {
