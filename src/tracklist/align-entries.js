@@ -2,6 +2,9 @@ import { UserError } from '#app/common/errors.js'
 import { isUnidentifiedTitle } from './parsers/track-name.js'
 import { readTimeInput } from './track-input.js'
 
+// A history can hold several sets, so a track that started longer than this before the recording had ended by then.
+const MAX_TRACK_DURATION_MS = 20 * 60e3
+
 export const hasSameName = (first, second) => first.artist === second.artist && first.title === second.title
 
 // DJ software logs a track again when it is loaded on another deck. Two unidentified tracks are different tracks.
@@ -18,7 +21,7 @@ export function alignEntries ({ parsedTracklist: { entries, hasClockTimes }, shi
 
   function getStatus (index) {
     const atMs = timesMs[index]
-    if (atMs !== null && atMs < 0 && index < openingIndex) return 'outside'
+    if (atMs !== null && atMs < 0 && (index < openingIndex || atMs < -MAX_TRACK_DURATION_MS)) return 'outside'
     if (atMs !== null && atMs >= durationMs) return hasClockTimes ? 'outside' : 'pastEnd'
     if (index > 0 && index !== openingIndex && isRepeat(entries[index], entries[index - 1])) return 'repeat'
     return 'included'

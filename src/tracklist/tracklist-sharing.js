@@ -1,12 +1,12 @@
 import { UserError } from '#app/common/errors.js'
 import { formatCount } from '#app/common/format.js'
 import { getAssetCues, requireAssetRecord } from '#app/editing/asset-timeline.js'
-import { createFileName } from '#app/media/file-name.js'
+import { getExportFileName } from '#app/media/export-metadata.js'
 import { formatCueSheet, formatTracklistText, formatVideoChapters, hasEnoughChapters } from './format-tracklist.js'
 
 /**
  * The tracklist of `asset` in the format 'text', 'cue' or 'chapters', with times mapped through its Edit.
- * Returns `{ text, note }`, or `{ error }` when the format cannot hold these tracks.
+ * Returns `{ text, note }` and for a cue sheet its `fileName`, or `{ error }` when the format cannot hold these tracks.
  */
 export function createTracklistExport ({ sessions, asset, format }) {
   const { durationMs } = requireAssetRecord({ sessions, asset })
@@ -23,19 +23,21 @@ export function createTracklistExport ({ sessions, asset, format }) {
   }
 
   if (untimedCount === tracks.length) return { error: 'A cue sheet needs times. Add some, or share as text.' }
-  const { title } = sessions[asset.sessionId]
-  return { text: formatCueSheet({ tracks, title, audioFileName: createFileName({ title, extension: 'wav' }) }), note }
+  // A cue player opens the file that the sheet names, so the name is that of the exported WAV.
+  const audioFileName = getExportFileName({ sessions, asset, format: 'wav' })
+  const text = formatCueSheet({ tracks, title: sessions[asset.sessionId].title, audioFileName })
+  return { text, note, fileName: audioFileName.replace(/wav$/, 'cue') }
 }
 
 export function createTracklistSharing ({ library, mediaStore, temporaryFiles, shareSheet }) {
   async function shareTracklist ({ asset, format }) {
-    const { text, error } = createTracklistExport({ sessions: library.getSessionsById(), asset, format })
+    const { text, fileName, error } = createTracklistExport({ sessions: library.getSessionsById(), asset, format })
     if (error) throw new UserError(error)
     if (format !== 'cue') return shareSheet.shareText(text)
 
     // The receiving app may read the file after the sheet closes, so it stays until the next launch.
     const directory = await temporaryFiles.createDirectory()
-    const path = `${directory}/${createFileName({ title: library.getSession(asset.sessionId).title, extension: 'cue' })}`
+    const path = `${directory}/${fileName}`
     await mediaStore.write(path, 0, new TextEncoder().encode(text))
     await shareSheet.shareFile({ path, mimeType: 'application/x-cue' })
   }

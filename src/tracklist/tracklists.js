@@ -1,7 +1,7 @@
 import { createId } from '#app/common/create-id.js'
 import { UserError } from '#app/common/errors.js'
 import { hasSameName } from './align-entries.js'
-import { parseTracklistFile } from './parse-tracklist.js'
+import { assertTracklistSize, parseTracklistFile } from './parse-tracklist.js'
 import { MAX_TRACK_COUNT } from './track-input.js'
 import { insertTrack, replaceTrack } from './track-order.js'
 
@@ -69,6 +69,8 @@ export function createTracklists ({ library, mediaStore, temporaryFiles, mediaPi
   async function pickTracklistFile () {
     const file = await mediaPicker.pickDocument()
     if (!file) return null
+    // The picker offers every file, including recordings of several gigabytes.
+    assertTracklistSize(file.sizeBytes ?? 0)
     return temporaryFiles.runInDirectory(async directory => {
       const path = `${directory}/tracklist`
       await mediaStore.put(file.uri, path)

@@ -12,7 +12,7 @@ const TRACKS = [createTrack('One', 0, 'A'), createTrack('Two', 60000, 'B'), crea
 
 async function launchSharing (fields) {
   const services = await launchEditing()
-  const edits = [{ id: 'edit', durationMs: 150000, ops: [{ type: 'cut', startMs: 10000, endMs: 40000 }], undoIndex: 1 }]
+  const edits = [{ id: 'edit', title: 'Edit 1', durationMs: 150000, ops: [{ type: 'cut', startMs: 10000, endMs: 40000 }], undoIndex: 1 }]
   const { id } = await addToneSession(services, { durationMs: 10, tracks: TRACKS, edits, ...fields })
   await services.library.updateSession(id, draft => Object.assign(draft, { durationMs: 180000, frameCount: 180 * 48000 }))
   const shares = []
@@ -65,6 +65,14 @@ test('a cue sheet is shared as a UTF-8 file without a BOM, named after the Sessi
   const [{ path }] = services.shares
   assert.match(path, /^tmp\/\w+\/Ночь\.cue$/)
   assert.ok(Buffer.from(await readWholeFile(services, path)).toString().startsWith('TITLE "../Ночь"\r\n'))
+})
+
+test('the cue sheet of an Edit names the exported WAV of that Edit', async () => {
+  const services = await launchSharing({ title: 'Set' })
+  await services.shareTracklist({ asset: { ...services.asset, kind: 'edit', id: 'edit' }, format: 'cue' })
+  const [{ path }] = services.shares
+  assert.match(path, /\/Set - Edit 1\.cue$/)
+  assert.match(Buffer.from(await readWholeFile(services, path)).toString(), /^FILE "Set - Edit 1\.wav" WAVE/m)
 })
 
 test('fewer than three chapters are refused', async () => {

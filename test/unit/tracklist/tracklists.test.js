@@ -16,11 +16,11 @@ import { FORMATS, SAMPLE_ENTRIES } from '#test/support/tracklist/write-formats.j
 
 const createTrack = (title, atMs) => ({ id: title, atMs, artist: '', title })
 
-async function launchTracklists ({ tracks = [], fileText = null } = {}) {
+async function launchTracklists ({ tracks = [], fileText = null, sizeBytes = null } = {}) {
   const core = await launchMemoryCore()
   const { id: sessionId } = await addToneSession(core, { durationMs: 10, tracks })
   if (fileText) await core.mediaStore.write('picked.txt', 0, new TextEncoder().encode(fileText))
-  const mediaPicker = { pickDocument: async () => fileText && { uri: core.mediaStore.getUri('picked.txt'), name: 'picked.txt' } }
+  const mediaPicker = { pickDocument: async () => fileText && { uri: core.mediaStore.getUri('picked.txt'), name: 'picked.txt', sizeBytes } }
   const getTracks = () => core.library.getSession(sessionId).tracks
   return { ...core, sessionId, tracklists: createTracklists({ ...core, mediaPicker }), getTracks, listTitles: () => getTracks().map(({ title }) => title) }
 }
@@ -110,19 +110,24 @@ describe('importTracks', () => {
 
 describe('alignEntries', () => {
   const entries = [createTrack('A', 0), createTrack('B', 100), createTrack('C', 200), createTrack('D', 900)]
-  const align = (parsedTracklist, shiftMs) => alignEntries({ parsedTracklist, shiftMs, durationMs: 500 }).map(({ atMs, status }) => [atMs, status])
+  const alignRows = (parsedTracklist, shiftMs) => alignEntries({ parsedTracklist, shiftMs, durationMs: 500 }).map(({ atMs, status }) => [atMs, status])
 
   test('a history keeps the tracks that played during the recording', () => {
-    assert.deepEqual(align({ entries, hasClockTimes: true }, -150), [[null, 'outside'], [0, 'included'], [50, 'included'], [null, 'outside']])
+    assert.deepEqual(alignRows({ entries, hasClockTimes: true }, -150), [[null, 'outside'], [0, 'included'], [50, 'included'], [null, 'outside']])
+  })
+
+  test('the last track of an earlier set in the same history is left out', () => {
+    const twoSetEntries = [createTrack('Earlier', 0), createTrack('First', 3 * 3600e3)]
+    assert.deepEqual(alignRows({ entries: twoSetEntries, hasClockTimes: true }, 100 - 3 * 3600e3), [[null, 'outside'], [100, 'included']])
   })
 
   test('an offset past the end keeps its row without a time', () => {
-    assert.deepEqual(align({ entries, hasClockTimes: false }, 10).slice(2), [[210, 'included'], [null, 'pastEnd']])
+    assert.deepEqual(alignRows({ entries, hasClockTimes: false }, 10).slice(2), [[210, 'included'], [null, 'pastEnd']])
   })
 
   test('a track that repeats the one before it is marked, unless it is unidentified', () => {
     const repeatedEntries = ['A', 'A', 'ID', 'ID'].map(title => createTrack(title, null))
-    assert.deepEqual(align({ entries: repeatedEntries }, 0).map(([, status]) => status), ['included', 'repeat', 'included', 'included'])
+    assert.deepEqual(alignRows({ entries: repeatedEntries }, 0).map(([, status]) => status), ['included', 'repeat', 'included', 'included'])
   })
 })
 
@@ -134,6 +139,12 @@ describe('pickTracklistFile', () => {
   test('refuses a file over 5 MB without reading it', async () => {
     const { tracklists, mediaStore } = await launchTracklists({ fileText: 'a'.repeat(5e6 + 1) })
     mediaStore.failWhen(({ method }) => method === 'read')
+    await assert.rejects(tracklists.pickTracklistFile(), /over 5 MB/)
+  })
+
+  test('refuses a file whose reported size is over 5 MB without copying it', async () => {
+    const { tracklists, mediaStore } = await launchTracklists({ fileText: 'A - One', sizeBytes: 2e9 })
+    mediaStore.failWhen(({ method }) => method === 'put')
     await assert.rejects(tracklists.pickTracklistFile(), /over 5 MB/)
   })
 
