@@ -62,11 +62,11 @@ export function TracklistPage ({ session }) {
       {tracks.length > 0
         ? (
           <Section title={`Tracks ${tracks.length}`}>
-            {tracks.map((track, index) => (
+            {tracks.map(track => (
               <TrackRow
                 key={track.id}
                 track={track}
-                isCurrent={index === playback.trackIndex}
+                isCurrent={track.id === playback.currentTrackId}
                 onPress={() => track.atMs === null ? editTrack(track) : playback.playFrom(track.atMs)}
               >
                 <IconButton icon={Pencil} iconSize={18} tone='muted' label={`Edit ${getTrackTitle(track)}`} onPress={() => editTrack(track)} style={styles.edit} />

@@ -21,6 +21,6 @@ export async function avoidUsbRoute (audioOutput) {
   if (!(await audioOutput.getRoute()).isUsb) return
   const cause = await audioOutput.forceSpeaker().catch(error => error)
   if ((await audioOutput.getRoute()).isUsb) {
-    throw new UserError('Unplug the mixer first. This phone would send the sound to it over USB.', { code: 'usb-output', cause })
+    throw new UserError('Unplug the mixer first. Boothtape plays nothing over USB, not even to headphones.', { code: 'usb-output', cause })
   }
 }

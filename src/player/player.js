@@ -10,8 +10,8 @@ import {
   currentTrackChanged, playbackStatusChanged, playerLoaded, playerUnloaded, selectPlayer, selectPlayerCues
 } from '#app/store/player-slice.js'
 import { selectIsRecording } from '#app/store/recording-slice.js'
-import { mapPositionMs } from './map-position.js'
 import { watchOutput } from './output-watcher.js'
+import { createPositionMapper } from './position-mapper.js'
 import { createResumePositions } from './resume-positions.js'
 import { findNextTrackMs, findPreviousTrackMs, findTrackIndex } from './track-navigation.js'
 import { createTransport } from './transport.js'
@@ -21,7 +21,7 @@ const SAVE_INTERVAL_MS = 10000
 /** The one controller behind the Player page, the mini player, previews, the lock screen and the car. */
 export function createPlayer ({ store, storage, library, notices, assetAudio, audioOutput }) {
   const positionMs = createObservable(0)
-  const seeks = createEmitter()
+  const seekEvents = createEmitter()
   const resumePositions = createResumePositions({ storage })
   const transport = createTransport({
     audioOutput,
@@ -75,12 +75,12 @@ export function createPlayer ({ store, storage, library, notices, assetAudio, au
     if (selectIsRecording(store.getState())) throw new UserError('Stop the recording first. Nothing plays while you record.', { code: 'recording' })
   }
 
-  function load ({ state, atMs, ...nextPlayable }) {
+  function loadPlayable ({ state, atMs, ...nextPlayable }) {
     savePosition()
     playable = nextPlayable
     store.dispatch(playerLoaded(state))
     setPosition(atMs)
-    seeks.emit()
+    seekEvents.emit()
   }
 
   function loadAsset (asset, atMs = resumePositions.get(asset)) {
@@ -90,7 +90,7 @@ export function createPlayer ({ store, storage, library, notices, assetAudio, au
     const { sessionId, kind, id } = asset
     assetBeforePreview = null
     // Settings can remove a rendered file during a pause, so the source is opened for each start.
-    load({ state: { asset: { sessionId, kind, id }, durationMs }, atMs, openSource: () => assetAudio.openSource(asset), startMs: 0, endMs: durationMs })
+    loadPlayable({ state: { asset: { sessionId, kind, id }, durationMs }, atMs, openSource: () => assetAudio.openSource(asset), startMs: 0, endMs: durationMs })
   }
 
   const playFromPosition = () => transport.play({ ...playable, startMs: positionMs.get() })
@@ -111,7 +111,8 @@ export function createPlayer ({ store, storage, library, notices, assetAudio, au
   /** Changes between Original, Edit and Master at the same point of the music, playing or paused as before. */
   async function switchAsset (toAsset) {
     const { asset: fromAsset, isPlaying } = getState()
-    loadAsset(toAsset, mapPositionMs({ sessions: library.getSessionsById(), fromAsset, toAsset, atMs: positionMs.get() }))
+    const mapPositionMs = createPositionMapper({ sessions: library.getSessionsById(), fromAsset, toAsset })
+    loadAsset(toAsset, mapPositionMs(positionMs.get()))
     if (isPlaying) await playFromPosition()
   }
 
@@ -119,7 +120,7 @@ export function createPlayer ({ store, storage, library, notices, assetAudio, au
     assertNotRecording()
     const durationMs = convertFramesToMs(source.frameCount)
     assetBeforePreview ??= getState().asset
-    load({ state: { previewKey: key, durationMs }, atMs, openSource: () => source, startMs: atMs, endMs: Math.min(endMs, durationMs) })
+    loadPlayable({ state: { previewKey: key, durationMs }, atMs, openSource: () => source, startMs: atMs, endMs: Math.min(endMs, durationMs) })
     await playFromPosition()
   }
 
@@ -135,7 +136,7 @@ export function createPlayer ({ store, storage, library, notices, assetAudio, au
   async function seekTo (atMs) {
     if (!playable) return
     setPosition(atMs)
-    seeks.emit()
+    seekEvents.emit()
     await Promise.all([savePosition(), getState().isPlaying && playFromPosition()])
   }
 
@@ -183,7 +184,7 @@ export function createPlayer ({ store, storage, library, notices, assetAudio, au
     dispose,
     positionMs,
     /** Emits when the position jumps. */
-    seeks,
+    seekEvents,
     getResumePositionMs: resumePositions.get,
     playAsset,
     switchAsset,

@@ -93,7 +93,7 @@ export function createRemoteControls ({ store, library, notices, clock, player, 
       unsubscribers = [
         nowPlaying.subscribe(createCommandListener(message => notices.emit({ tone: 'error', message }))),
         carDisplay.subscribe(createCommandListener(carDisplay.showMessage)),
-        player.seeks.subscribe(publishNowPlaying),
+        player.seekEvents.subscribe(publishNowPlaying),
         observeStore(store, selectPlayer, publishNowPlaying),
         observeStore(store, selectCurrentTrack, publishNowPlaying),
         observeStore(store, state => selectPlayerSession(state)?.title, publishNowPlaying),

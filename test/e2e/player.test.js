@@ -22,7 +22,7 @@ test('acceptance check 10: a pasted tracklist jumps playback from the Player and
   // The recorded positions show each jump exactly, however slow the machine is.
   await phone.evaluate(({ services: { player } }) => {
     window.jumpsMs = []
-    player.seeks.subscribe(() => window.jumpsMs.push(player.positionMs.get()))
+    player.seekEvents.subscribe(() => window.jumpsMs.push(player.positionMs.get()))
   })
   await page.getByRole('button', { name: /Ночной автобус/ }).click()
   await waitUntil(async () => await getPositionMs() > 30000)

@@ -31,6 +31,8 @@ export async function showPlayer ({ phone, capture }) {
   await phone.page.getByRole('radio', { name: 'Edit 1' }).click()
   await phone.pressButton('Pause')
   await capture('player-edit-paused')
+  await phone.pressButton('Edit tracklist')
+  await capture('tracklist-following-edit')
   await phone.navigate(paths.library)
   await capture('player-mini-paused')
 

@@ -32,7 +32,7 @@ export function TrackSheet ({ session, track, isNew, positionMs, onClose }) {
     setErrors({ ...errors, [name]: undefined })
   }
 
-  function submit () {
+  function submitTrack () {
     const { values, errors: fieldErrors } = readTrackInput({ fields, durationMs: session.durationMs })
     if (fieldErrors) return setErrors(fieldErrors)
     // The field shows whole seconds, so an untouched time keeps its fraction.
@@ -69,11 +69,11 @@ export function TrackSheet ({ session, track, isNew, positionMs, onClose }) {
         submitBehavior='submit'
         onSubmitEditing={() => artistInput.current.focus()}
       />
-      <TextField {...getFieldProps('artist')} ref={artistInput} label='Artist' autoCapitalize='words' autoCorrect={false} enterKeyHint='done' onSubmitEditing={submit} />
+      <TextField {...getFieldProps('artist')} ref={artistInput} label='Artist' autoCapitalize='words' autoCorrect={false} enterKeyHint='done' onSubmitEditing={submitTrack} />
       {save.error && <Banner tone='error' message={getUserMessage(save.error)} />}
       <ButtonRow>
         {!isNew && <Button label='Delete' accessibilityLabel='Delete track' onPress={deletion.run} />}
-        <Button variant='primary' label='Save' isBusy={save.isPending} onPress={submit} />
+        <Button variant='primary' label='Save' isBusy={save.isPending} onPress={submitTrack} />
       </ButtonRow>
     </Sheet>
   )

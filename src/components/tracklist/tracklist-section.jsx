@@ -17,11 +17,11 @@ export function TracklistSection ({ session }) {
 
   return (
     <Section title={`Tracklist ${tracks.length}`} action={tracks.length > 0 && { label: 'Edit', accessibilityLabel: 'Edit tracklist', onPress: openTracklist }}>
-      {tracks.slice(0, VISIBLE_ROW_COUNT).map((track, index) => (
+      {tracks.slice(0, VISIBLE_ROW_COUNT).map(track => (
         <TrackRow
           key={track.id}
           track={track}
-          isCurrent={index === playback.trackIndex}
+          isCurrent={track.id === playback.currentTrackId}
           onPress={track.atMs === null ? openTracklist : () => playback.playFrom(track.atMs)}
         />
       ))}

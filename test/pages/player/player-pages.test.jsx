@@ -113,6 +113,23 @@ describe('Tracklist', () => {
     await waitFor(() => expect(listRows()[2]).toEqual([3200, 'Warm Static']))
   })
 
+  test('Add converts the play position of an Edit to the time in the original', async () => {
+    const { app, session, listRows } = await openPage(paths.tracklist, { edits: EDITS })
+    await act(() => app.services.player.playAsset({ sessionId: session.id, kind: 'edit', id: 'edit' }, { atMs: 2200 }))
+    await press('Add track')
+    typeText('Title', 'Warm Static')
+    await press('Save')
+    await waitFor(() => expect(listRows()[2]).toEqual([3200, 'Warm Static']))
+  })
+
+  test('the current row and Pause follow an Edit that is playing', async () => {
+    const { app, session, getPlayerState } = await openPage(paths.tracklist, { edits: EDITS })
+    await act(() => app.services.player.playAsset({ sessionId: session.id, kind: 'edit', id: 'edit' }, { atMs: 1200 }))
+    expect(screen.getByRole('button', { name: /^0:02, Night Bus/, selected: true })).toBeTruthy()
+    await press('Pause')
+    expect(getPlayerState()).toMatchObject({ asset: { kind: 'edit' }, isPlaying: false })
+  })
+
   test('a time past the end shows its message and saves nothing', async () => {
     const { listRows } = await openPage(paths.tracklist)
     await press('Edit Night Bus')

@@ -47,7 +47,7 @@ export async function startPlayer (core) {
     messages,
     getState: () => selectPlayer(core.store.getState()),
     /** Plays one buffer, and resolves to the time in the counter audio at which it started. */
-    readSoundingMs: async () => convertFramesToMs((await services.audioOutput.advance(100)).left[0] * FULL_SCALE)
+    readPlayedPositionMs: async () => convertFramesToMs((await services.audioOutput.advance(100)).left[0] * FULL_SCALE)
   }
 }
 

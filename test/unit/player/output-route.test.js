@@ -36,11 +36,11 @@ test('a route that cannot be read refuses playback', async testContext => {
 })
 
 test('a mixer plugged in during playback moves the sound to the speaker', async () => {
-  const { audioOutput, readSoundingMs } = await launchPlaying()
+  const { audioOutput, readPlayedPositionMs } = await launchPlaying()
   audioOutput.setUsbConnected(true)
   await setImmediate()
   assert.deepEqual(await audioOutput.getRoute(), { isUsb: false })
-  assert.equal(await readSoundingMs(), 1000)
+  assert.equal(await readPlayedPositionMs(), 1000)
 })
 
 test('a mixer plugged in during playback pauses it when the speaker cannot be forced', async () => {
@@ -71,12 +71,12 @@ test('removing the headphones pauses', async () => {
 })
 
 test('a call pauses, and its end resumes at the same position', async () => {
-  const { audioOutput, getState, readSoundingMs } = await launchPlaying()
+  const { audioOutput, getState, readPlayedPositionMs } = await launchPlaying()
   audioOutput.beginCall()
   assert.equal(getState().isPlaying, false)
   audioOutput.endCall()
   await setImmediate()
-  assert.equal(await readSoundingMs(), 1000)
+  assert.equal(await readPlayedPositionMs(), 1000)
 })
 
 test('the end of a call does not resume without shouldResume', async () => {

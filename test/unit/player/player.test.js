@@ -43,13 +43,13 @@ test('trackIndex follows a change to the tracklist', async () => {
 })
 
 test('resume continues at the frame where pause stopped', async () => {
-  const { player, audioOutput, asset, readSoundingMs } = await launchPlayer()
+  const { player, audioOutput, asset, readPlayedPositionMs } = await launchPlayer()
   await player.playAsset(asset)
   await audioOutput.advance(1200)
   await player.pause()
   assert.equal(audioOutput.isOpen(), false)
   await player.resume()
-  assert.equal(await readSoundingMs(), 1200)
+  assert.equal(await readPlayedPositionMs(), 1200)
 })
 
 test('seekTo while paused moves the position and plays nothing', async () => {
@@ -62,9 +62,9 @@ test('seekTo while paused moves the position and plays nothing', async () => {
 })
 
 test('the last of several concurrent seeks is the one that plays', async () => {
-  const { player, asset, readSoundingMs } = await launchPlayer()
+  const { player, asset, readPlayedPositionMs } = await launchPlayer()
   await Promise.all([player.playAsset(asset), player.seekTo(15000), player.seekTo(3000), player.seekTo(8000)])
-  assert.equal(await readSoundingMs(), 8000)
+  assert.equal(await readPlayedPositionMs(), 8000)
 })
 
 test('pause during loading leaves the output closed', async () => {
@@ -75,10 +75,10 @@ test('pause during loading leaves the output closed', async () => {
 })
 
 test('skipBy clamps at the start', async () => {
-  const { player, asset, readSoundingMs } = await launchPlayer()
+  const { player, asset, readPlayedPositionMs } = await launchPlayer()
   await player.playAsset(asset, { atMs: 4000 })
   await player.skipBy(-15000)
-  assert.equal(await readSoundingMs(), 0)
+  assert.equal(await readPlayedPositionMs(), 0)
 })
 
 test('the end of the audio pauses and rewinds', async () => {
@@ -98,51 +98,51 @@ for (const [method, fromMs, expectedMs] of [
   ['seekToPreviousTrack', 1000, 0]
 ]) {
   test(`${method} moves from ${fromMs} ms to ${expectedMs} ms`, async () => {
-    const { player, asset, readSoundingMs } = await launchPlayer()
+    const { player, asset, readPlayedPositionMs } = await launchPlayer()
     await player.playAsset(asset, { atMs: fromMs })
     await player[method]()
-    assert.equal(await readSoundingMs(), expectedMs)
+    assert.equal(await readPlayedPositionMs(), expectedMs)
   })
 }
 
 test('track navigation ignores tracks without a time', async () => {
   const tracks = [{ id: 'a', atMs: null, artist: '', title: 'A' }, { id: 'b', atMs: 7000, artist: '', title: 'B' }]
-  const { player, asset, getState, readSoundingMs } = await launchPlayer({ tracks })
+  const { player, asset, getState, readPlayedPositionMs } = await launchPlayer({ tracks })
   await player.playAsset(asset)
   assert.equal(getState().trackIndex, -1)
   await player.seekToNextTrack()
-  assert.equal(await readSoundingMs(), 7000)
+  assert.equal(await readPlayedPositionMs(), 7000)
 })
 
 test('each Asset has its own resume position', async () => {
   const services = await launchPlayer()
-  const { player, audioOutput, asset, readSoundingMs } = services
+  const { player, audioOutput, asset, readPlayedPositionMs } = services
   const otherAsset = getOriginalAsset(await addCounterSession(services))
   await player.playAsset(asset)
   await audioOutput.advance(1500)
   await player.playAsset(otherAsset)
-  assert.equal(await readSoundingMs(), 0)
+  assert.equal(await readPlayedPositionMs(), 0)
   await player.playAsset(asset)
-  assert.equal(await readSoundingMs(), 1500)
+  assert.equal(await readPlayedPositionMs(), 1500)
 })
 
 test('a process kill during playback loses under 10 s of the resume position', async () => {
   const services = await launchPlayer()
   await services.player.playAsset(services.asset)
   await services.audioOutput.advance(14000)
-  const { player, readSoundingMs } = await startPlayer(await launchMemoryCore(services))
+  const { player, readPlayedPositionMs } = await startPlayer(await launchMemoryCore(services))
   await player.playAsset(services.asset)
-  assert.equal(await readSoundingMs(), 10000)
+  assert.equal(await readPlayedPositionMs(), 10000)
 })
 
 test('switchAsset keeps the point in the music across a cut', async () => {
   const services = await launchPlayer()
-  const { player, asset, readSoundingMs } = services
+  const { player, asset, readPlayedPositionMs } = services
   const edit = await addEdit(services, { type: 'cut', startMs: 2000, endMs: 5000 })
   await player.playAsset(asset, { atMs: 9000 })
   await player.switchAsset(edit)
   assert.equal(player.positionMs.get(), 6000)
-  assert.equal(await readSoundingMs(), 9000)
+  assert.equal(await readPlayedPositionMs(), 9000)
 })
 
 test('switchAsset moves to the splice when the point was cut', async () => {
@@ -157,7 +157,7 @@ test('track navigation in an Edit uses the mapped times', async () => {
   const services = await launchPlayer()
   await services.player.playAsset(await addEdit(services, { type: 'cut', startMs: 2000, endMs: 5000 }))
   await services.player.seekToNextTrack()
-  assert.equal(await services.readSoundingMs(), 6000)
+  assert.equal(await services.readPlayedPositionMs(), 6000)
 })
 
 test('playPreview plays exactly the frames from atMs to endMs', async () => {

@@ -16,9 +16,9 @@ function selectCarItem (carDisplay, title) {
 }
 
 test('acceptance check 10: selecting row 2 on the car display jumps to its timestamp', async () => {
-  const { carDisplay, readSoundingMs } = await launchPlayer()
+  const { carDisplay, readPlayedPositionMs } = await launchPlayer()
   await selectCarItem(carDisplay, 'Night Bus')
-  assert.equal(await readSoundingMs(), 6000)
+  assert.equal(await readPlayedPositionMs(), 6000)
   assert.equal(carDisplay.info.get().title, 'Night Bus')
 })
 
@@ -38,11 +38,11 @@ test('the browse list is not sent again for a change that it does not show', asy
 })
 
 test('the Play item continues from the resume position', async () => {
-  const { player, carDisplay, asset, readSoundingMs } = await launchPlayer()
+  const { player, carDisplay, asset, readPlayedPositionMs } = await launchPlayer()
   await player.playAsset(asset, { atMs: 9000 })
   await player.stop()
   await selectCarItem(carDisplay, 'Play')
-  assert.equal(await readSoundingMs(), 9000)
+  assert.equal(await readPlayedPositionMs(), 9000)
 })
 
 test('a track selected in the car plays in the loaded Edit', async () => {
@@ -73,7 +73,7 @@ for (const deviceName of ['nowPlaying', 'carDisplay']) {
       await services.player.playAsset(services.asset, { atMs: 7000 })
       await sendCommand(services[deviceName], command)
       assert.equal(services[deviceName].info.get().positionMs, expectedMs)
-      assert.equal(await services.readSoundingMs(), expectedMs)
+      assert.equal(await services.readPlayedPositionMs(), expectedMs)
     })
   }
 

@@ -52,7 +52,7 @@ test('a missing file rejects with its cause and leaves the player paused', async
 
 test('a failure of any one file call is reported, and resume then plays on', async () => {
   for (let failingCallIndex = 0; failingCallIndex < 12; failingCallIndex++) {
-    const { player, audioOutput, asset, mediaStore, getState, messages, readSoundingMs } = await launchPlayer()
+    const { player, audioOutput, asset, mediaStore, getState, messages, readPlayedPositionMs } = await launchPlayer()
     let callIndex = 0
     mediaStore.failWhen(() => callIndex++ === failingCallIndex)
     await player.playAsset(asset).catch(error => messages.push(error.message))
@@ -61,7 +61,7 @@ test('a failure of any one file call is reported, and resume then plays on', asy
 
     const pausedAtMs = player.positionMs.get()
     await player.resume()
-    assert.equal(await readSoundingMs(), pausedAtMs)
+    assert.equal(await readPlayedPositionMs(), pausedAtMs)
   }
 })
 
