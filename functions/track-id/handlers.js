@@ -7,7 +7,7 @@ import { createReferenceIndex } from './reference-index.js'
 import { addReference } from './references.js'
 
 // Room for a full catalogue and a full account, and for building a third index within 2 GiB.
-const MAX_CACHE_BYTES = 950e6
+const MAX_CACHE_BYTES = 1.15e9
 
 /** The Track ID functions by name, without HTTP. Each takes `{ uid, body, bytes }`. */
 export function createTrackIdHandlers ({ referenceStore }) {

@@ -9,7 +9,7 @@ export const MIN_REFERENCE_MS = 5000
 export const MAX_REFERENCE_MS = 30 * MINUTE_MS
 export const MAX_TAG_LENGTH = 200
 
-// Per account, and again for the catalogue. An index of 500 hours takes about 450 MB.
+// Per account, and again for the catalogue. An index of 500 hours takes about 520 MB.
 export const MAX_TRACK_COUNT = 5000
 export const MAX_TOTAL_DURATION_MS = 500 * HOUR_MS
 
