@@ -1,4 +1,4 @@
-import { ChoiceRow } from '#app/components/publishing/choice-row.jsx'
+import { ChoiceRow } from '#app/components/common/choice-row.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { formatBytes } from '#app/common/format.js'
 import { EXPORT_FORMATS } from '#app/media/export-formats.js'

@@ -1,6 +1,6 @@
 import { View } from 'react-native'
 import { formatDuration } from '#app/common/format.js'
-import { ChoiceRow } from '#app/components/publishing/choice-row.jsx'
+import { ChoiceRow } from '#app/components/common/choice-row.jsx'
 import { isSameAsset } from '#app/library/assets.js'
 
 /** One choice among `assets`, as `listAssets` returns them. */

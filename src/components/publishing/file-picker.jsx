@@ -1,11 +1,11 @@
 import { View } from 'react-native'
 import { formatBytes, formatDuration } from '#app/common/format.js'
+import { ChoiceRow } from '#app/components/common/choice-row.jsx'
 import { SegmentedControl } from '#app/components/common/segmented-control.jsx'
 import { Column, Row } from '#app/components/common/stack.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { ASSET_KIND_LABELS } from '#app/library/assets.js'
 import { EXPORT_FORMATS } from '#app/media/export-formats.js'
-import { ChoiceRow } from './choice-row.jsx'
 
 /** The kind of file, and which one when the Session has several of that kind. */
 export function FilePicker ({ assets, asset, onChange }) {

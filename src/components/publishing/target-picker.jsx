@@ -1,8 +1,8 @@
 import { useNavigate } from 'react-router-native'
 import { Button } from '#app/components/common/button.jsx'
+import { ChoiceRow } from '#app/components/common/choice-row.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { paths } from '#app/paths.js'
-import { ChoiceRow } from './choice-row.jsx'
 import { ConnectButton } from './connect-button.jsx'
 import { describeTarget } from './describe-target.js'
 

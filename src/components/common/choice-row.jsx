@@ -2,8 +2,8 @@ import Circle from 'lucide-react-native/icons/circle'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
-import { Icon } from '#app/components/common/icon.jsx'
-import { ListRow } from '#app/components/common/list-row.jsx'
+import { Icon } from './icon.jsx'
+import { ListRow } from './list-row.jsx'
 
 const ICONS_BY_ROLE = { checkbox: { checked: SquareCheck, unchecked: Square }, radio: { checked: CircleCheck, unchecked: Circle } }
 
