@@ -18,7 +18,8 @@ export function createFakeBilling ({ storage, issueReceipt, platform }) {
   const loadPurchase = async () => JSON.parse(await storage.getItem(STORAGE_KEY))
   const savePurchase = purchase => storage.setItem(STORAGE_KEY, JSON.stringify(purchase))
   const saveFinishedPurchase = ({ id }) => savePurchase({ id, state: 'finished' })
-  const createReceipt = ({ id }) => issueReceipt({ store: platform === 'android' ? 'play' : 'appStore', id, state: 'purchased' })
+  const store = platform === 'android' ? 'play' : 'appStore'
+  const createReceipt = ({ id, state }) => issueReceipt({ store, id, state: state === 'refunded' ? 'revoked' : 'purchased' })
 
   function assertReachable () {
     if (outcome.get() === 'unreachable') throw createBillingError('storeUnreachable')
@@ -28,6 +29,13 @@ export function createFakeBilling ({ storage, issueReceipt, platform }) {
     assertReachable()
     const purchase = await loadPurchase()
     return states.includes(purchase?.state) ? [await createReceipt(purchase)] : []
+  }
+
+  async function changePurchaseState ({ fromState, toState }) {
+    const purchase = await loadPurchase()
+    if (purchase?.state !== fromState) return
+    await savePurchase({ ...purchase, state: toState })
+    changes.emit()
   }
 
   return {
@@ -49,18 +57,14 @@ export function createFakeBilling ({ storage, issueReceipt, platform }) {
 
     restore: () => listReceipts(['unfinished', 'finished']),
     listUnfinished: () => listReceipts(['unfinished']),
+    findRefund: async () => store === 'appStore' ? (await listReceipts(['refunded']))[0] ?? null : null,
     finish: saveFinishedPurchase,
     subscribe: changes.subscribe,
 
     outcome,
     addOwnedPurchase: saveFinishedPurchase,
     forgetPurchase: () => storage.removeItem(STORAGE_KEY),
-
-    async approvePendingPurchase () {
-      const purchase = await loadPurchase()
-      if (purchase?.state !== 'pending') return
-      await savePurchase({ ...purchase, state: 'unfinished' })
-      changes.emit()
-    }
+    approvePendingPurchase: () => changePurchaseState({ fromState: 'pending', toState: 'unfinished' }),
+    refundPurchase: () => changePurchaseState({ fromState: 'finished', toState: 'refunded' })
   }
 }

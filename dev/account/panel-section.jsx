@@ -42,6 +42,7 @@ export function AccountPanelSection ({ devices, services: { store } }) {
       <PanelSelect label='Trial day' value={TRIAL_DAYS + 1 - daysLeft} options={DAY_OPTIONS} onChange={devices.setTrialDay} />
       <PanelSelect label='Store outcome' value={outcome} options={OUTCOME_OPTIONS} onChange={billing.outcome.set} />
       <PanelButton label='Approve pending payment' onPress={billing.approvePendingPurchase} />
+      {devices.platform === 'ios' && <PanelButton label='Refund purchase' onPress={billing.refundPurchase} />}
       <PanelButton label='Forget store purchase' onPress={billing.forgetPurchase} />
     </PanelSection>
   )

@@ -50,16 +50,28 @@ export function createAppStore ({ rootCertificates, bundleId, productId, environ
     return transaction
   }
 
+  async function readUnlockTransaction (token) {
+    const transaction = await readTransaction(token)
+    assertCheck(transaction.bundleId === bundleId, 'bundle')
+    assertCheck(environments.includes(transaction.environment), 'environment')
+    assertCheck(transaction.productId === productId && transaction.type === 'Non-Consumable', 'product')
+    assertCheck(transaction.originalTransactionId, 'format')
+    return { ...transaction, receiptId: `appStore-${transaction.environment}-${transaction.originalTransactionId}` }
+  }
+
   return {
-    /** Resolves to `{ receiptId }`, or throws `permission-denied`. */
+    /** Resolves to `{ receiptId, signedAtMs }`, or throws `permission-denied`. */
     async verifyPurchase (token) {
-      const transaction = await readTransaction(token)
-      assertCheck(transaction.bundleId === bundleId, 'bundle')
-      assertCheck(environments.includes(transaction.environment), 'environment')
-      assertCheck(transaction.productId === productId && transaction.type === 'Non-Consumable', 'product')
-      assertCheck(transaction.revocationDate === undefined, 'revoked')
-      assertCheck(transaction.originalTransactionId, 'format')
-      return { receiptId: `appStore-${transaction.environment}-${transaction.originalTransactionId}` }
+      const { receiptId, signedDate, revocationDate } = await readUnlockTransaction(token)
+      assertCheck(revocationDate === undefined, 'revoked')
+      return { receiptId, signedAtMs: signedDate }
+    },
+
+    /** Resolves to `{ receiptId, revokedAtMs }`, or throws `permission-denied`. */
+    async verifyRefund (token) {
+      const { receiptId, revocationDate } = await readUnlockTransaction(token)
+      assertCheck(revocationDate !== undefined, 'notRevoked')
+      return { receiptId, revokedAtMs: revocationDate }
     }
   }
 }

@@ -10,6 +10,8 @@ const UNKNOWN_TOKEN_STATUSES = [400, 404, 410]
 const PURCHASED = 0
 const PENDING = 2
 
+const getReceiptId = token => `play-${createHash('sha256').update(token).digest('hex')}`
+
 function createOutageError (cause) {
   logger.error('Google Play request failed', cause)
   return new HttpsError('unavailable', 'Google Play did not answer. Try again in a moment.')
@@ -40,30 +42,42 @@ export function createPlayStore ({ apiUrl, serviceAccount, packageName, productI
     return (await response.json()).access_token
   }
 
-  async function callPurchaseApi (token, { suffix = '', ...init }) {
-    const path = `applications/${packageName}/purchases/products/${productId}/tokens/${encodeURIComponent(token)}${suffix}`
-    return sendRequest(`${apiUrl}/androidpublisher/v3/${path}`, { ...init, headers: { Authorization: `Bearer ${await fetchAccessToken()}` } })
+  async function callPurchasesApi (path, init) {
+    const url = `${apiUrl}/androidpublisher/v3/applications/${packageName}/purchases/${path}`
+    return sendRequest(url, { ...init, headers: { Authorization: `Bearer ${await fetchAccessToken()}` } })
   }
+
+  const getPurchasePath = token => `products/${productId}/tokens/${encodeURIComponent(token)}`
 
   return {
     /** Resolves to `{ receiptId, needsAcknowledgement }` or `{ isPending: true }`, or throws `permission-denied`. */
     async verifyPurchase (token) {
       if (!/^\w[\w.-]*$/.test(token)) throw createReceiptRefusal('format')
-      const response = await callPurchaseApi(token, { expectedErrorStatuses: UNKNOWN_TOKEN_STATUSES })
+      const response = await callPurchasesApi(getPurchasePath(token), { expectedErrorStatuses: UNKNOWN_TOKEN_STATUSES })
       if (!response.ok) throw createReceiptRefusal('unknownToken')
 
       const purchase = await response.json()
       if (purchase.productId && purchase.productId !== productId) throw createReceiptRefusal('product')
       if (purchase.purchaseState === PENDING) return { isPending: true }
       if (purchase.purchaseState !== PURCHASED) throw createReceiptRefusal('revoked')
-      return {
-        receiptId: `play-${createHash('sha256').update(token).digest('hex')}`,
-        needsAcknowledgement: purchase.acknowledgementState === 0
-      }
+      return { receiptId: getReceiptId(token), needsAcknowledgement: purchase.acknowledgementState === 0 }
     },
 
     async acknowledgePurchase (token) {
-      await callPurchaseApi(token, { method: 'POST', suffix: ':acknowledge' })
+      await callPurchasesApi(`${getPurchasePath(token)}:acknowledge`, { method: 'POST' })
+    },
+
+    /** Resolves to `{ receiptId, revokedAtMs }` for each purchase that was refunded or charged back in the last 30 days. */
+    async listRefunds () {
+      const refunds = []
+      let pageToken
+      do {
+        const response = await callPurchasesApi(pageToken ? `voidedpurchases?token=${encodeURIComponent(pageToken)}` : 'voidedpurchases')
+        const { voidedPurchases = [], tokenPagination } = await response.json()
+        refunds.push(...voidedPurchases.map(purchase => ({ receiptId: getReceiptId(purchase.purchaseToken), revokedAtMs: Number(purchase.voidedTimeMillis) })))
+        pageToken = tokenPagination?.nextPageToken
+      } while (pageToken)
+      return refunds
     }
   }
 }

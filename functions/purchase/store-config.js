@@ -21,6 +21,9 @@ export function createConfiguredAppStore () {
   })
 }
 
+/** False until there is an Android release. */
+export const isPlayConfigured = () => Boolean(JSON.parse(playServiceAccount.value()).private_key)
+
 export function createConfiguredPlayStore () {
   return createPlayStore({
     apiUrl: playApiUrl.value(),

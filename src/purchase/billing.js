@@ -14,8 +14,9 @@ import { UserError } from '#app/common/errors.js'
  * @property {() => Promise<{ status: 'purchased'|'cancelled'|'pending', receipt?: Receipt }>} buy
  * @property {() => Promise<Receipt[]>} restore The store account's purchases. It may ask the user to sign in to the store.
  * @property {() => Promise<Receipt[]>} listUnfinished Purchases that the store holds as undelivered. It never prompts.
+ * @property {() => Promise<Receipt|null>} findRefund The App Store's latest transaction, if it was refunded. Null on Play, which tells the server.
  * @property {(receipt: Receipt) => Promise<void>} finish Tells the store that the purchase is delivered.
- * @property {(listener: () => void) => () => void} subscribe Reports a change outside `buy`, such as an approved payment.
+ * @property {(listener: () => void) => () => void} subscribe Reports a change outside `buy`, such as an approved payment or a refund.
  */
 
 const MESSAGES = {

@@ -51,13 +51,27 @@ export function createPurchase ({ store, billing, api, account, notices }) {
     }
   }
 
+  async function reportRefund () {
+    try {
+      const receipt = selectIsUnlocked(store.getState()) && await billing.findRefund()
+      if (receipt) await account.updateUser(await api.callFunction('reportAppStoreRefund', { body: { token: receipt.token }, signal: disposal.signal }))
+    } catch {
+      // The store keeps the refund, so the next launch reports it again.
+    }
+  }
+
+  async function synchronizePurchases () {
+    await deliverUnfinished()
+    await reportRefund()
+  }
+
   return {
     async activate () {
       subscriptions = [
-        billing.subscribe(deliverUnfinished),
-        observeStore(store, selectIsOnline, isOnline => { if (isOnline) deliverUnfinished() })
+        billing.subscribe(synchronizePurchases),
+        observeStore(store, selectIsOnline, isOnline => { if (isOnline) synchronizePurchases() })
       ]
-      deliverUnfinished()
+      synchronizePurchases()
     },
 
     async dispose () {

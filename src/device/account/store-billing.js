@@ -38,6 +38,11 @@ export function createStoreBilling ({ bridge, events, platform, productId }) {
       return (await bridge.listUnfinished(productId).catch(throwBillingError)).map(toReceipt)
     },
 
+    async findRefund () {
+      const transaction = store === 'appStore' && await bridge.findRefund(productId).catch(throwBillingError)
+      return transaction ? toReceipt(transaction) : null
+    },
+
     async finish (receipt) {
       // The server acknowledges a Play purchase.
       if (store === 'appStore') await bridge.finish(receipt.id)

@@ -1,18 +1,12 @@
 import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { test } from 'node:test'
-import { getPlayServiceAccount } from '#dev/account/store-credentials.js'
-import { startPlayStore } from '#dev/account/play-store.js'
-import { APP_ID, PRODUCT_ID } from '#dev/account/project.js'
 import { createTestAuthority } from '#dev/account/test-authority.js'
 import { signInTestUser } from '#test/support/emulator-user.js'
 import { firestore } from './local-functions.js'
-import { isAcknowledged, issueReceipt, submitReceipt } from './receipts.js'
-import { createPlayStore } from '../../../functions/purchase/play-store.js'
+import { isAcknowledged, isUnlocked, issueReceipt, startLocalPlayStore, submitReceipt } from './receipts.js'
 
-const { retryAcknowledgements } = await import('../../../functions/purchase/acknowledgements.js')
-
-const isUnlocked = async ({ uid }) => (await firestore.doc(`users/${uid}`).get()).get('unlocked')
+const { retryPlayAcknowledgements } = await import('../../../functions/purchase/endpoints.js')
 
 async function assertRefusal (receipt, expectedError = { code: 'permission-denied' }) {
   const account = await signInTestUser()
@@ -87,14 +81,11 @@ test('play: a failed acknowledgement keeps the unlock and is retried', async tes
   const { status, user } = await submitReceipt(await signInTestUser(), receipt)
   assert.equal(status, 'unlocked')
 
-  // The emulator does not run scheduled functions, and the stack's simulator accepts only the stack's key.
-  const simulator = await startPlayStore({ ports: { playStore: 0 } })
-  testContext.after(simulator.stop)
-  await issueReceipt({ store: 'play', id: receipt.id }, simulator.url)
-  const serviceAccount = getPlayServiceAccount(simulator.url)
-  await retryAcknowledgements({ playStore: createPlayStore({ apiUrl: simulator.url, serviceAccount, packageName: APP_ID, productId: PRODUCT_ID }) })
+  const storeUrl = await startLocalPlayStore(testContext)
+  await issueReceipt({ store: 'play', id: receipt.id }, storeUrl)
+  await retryPlayAcknowledgements.run()
 
-  assert.equal(await isAcknowledged(receipt, simulator.url), true)
+  assert.equal(await isAcknowledged(receipt, storeUrl), true)
   assert.equal((await firestore.doc(`playAcknowledgements/${user.unlockReceiptId}`).get()).exists, false)
 })
 

@@ -21,6 +21,10 @@ function addAccountHandlers ({ functions, clock, user }) {
     if (body.email !== user.email) Object.assign(user, { id: `uid-${body.email}`, email: body.email, unlocked: false, unlockReceiptId: null })
     return { customToken: user.id, ...readAccount() }
   })
+  functions.setHandler('reportAppStoreRefund', () => {
+    Object.assign(user, { unlocked: false, unlockReceiptId: null })
+    return readAccount()
+  })
   functions.setHandler('verifyPurchase', ({ body }) => {
     Object.assign(user, { unlocked: true, unlockReceiptId: body.token })
     return { status: 'unlocked', ...readAccount() }

@@ -17,7 +17,9 @@ const assertRefusal = (verification, reason) => assert.rejects(verification, { c
 const encodePart = value => Buffer.from(JSON.stringify(value)).toString('base64url')
 
 test('a valid transaction is keyed by its original transaction id', async () => {
-  assert.deepEqual(await verifyToken(await authority.signTransaction(VALID_FIELDS)), { receiptId: 'appStore-Sandbox-2000000123' })
+  const signedDate = Date.now()
+  const token = await authority.signTransaction({ ...VALID_FIELDS, signedDate })
+  assert.deepEqual(await verifyToken(token), { receiptId: 'appStore-Sandbox-2000000123', signedAtMs: signedDate })
 })
 
 for (const [description, fields, reason] of [

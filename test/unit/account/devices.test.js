@@ -104,6 +104,14 @@ test('buying a product that Play reports as owned returns the earlier receipt', 
   assert.deepEqual(await billing.buy(), { status: 'purchased', receipt: { store: 'play', ...TRANSACTION } })
 })
 
+test('a refunded App Store transaction becomes a receipt', async () => {
+  assert.deepEqual(await createBridgeBilling({ findRefund: async () => TRANSACTION }).findRefund(), { store: 'appStore', ...TRANSACTION })
+})
+
+test('the Play bridge, which has no findRefund, reports no refund', async () => {
+  assert.equal(await createBridgeBilling({ platform: 'android' }).findRefund(), null)
+})
+
 test('an unknown bridge error becomes a UserError', async () => {
   await assert.rejects(createBridgeBilling({ buy: rejectWithCode('EUNSPECIFIED') }).buy(), { name: 'UserError', code: 'failed' })
 })

@@ -79,6 +79,27 @@ test('an approved pending payment unlocks with a notice', async () => {
   assert.deepEqual(tones, ['success'])
 })
 
+test('a refund that the store reports locks the account', async () => {
+  const app = await launchAccount()
+  await app.purchase.buy()
+  await app.billing.refundPurchase()
+  await app.clock.advance(0)
+  assert.equal(app.select(selectIsUnlocked), false)
+})
+
+test('a refund during a loss of signal is reported on reconnection', async () => {
+  const app = await launchAccount()
+  await app.purchase.buy()
+  app.network.setOnline(false)
+  await app.billing.refundPurchase()
+  await app.clock.advance(0)
+  assert.equal(app.select(selectIsUnlocked), true)
+
+  app.network.setOnline(true)
+  await app.clock.advance(0)
+  assert.equal(app.select(selectIsUnlocked), false)
+})
+
 test('a failure to finish the transaction does not hide the unlock', async () => {
   const app = await launchAccount()
   app.billing.finish = async () => { throw new Error('finish failed') }
