@@ -51,6 +51,4 @@ export async function deleteUser ({ uid, email }) {
   await firestore.recursiveDelete(getUserDocument(uid))
   await Promise.all([releaseReceipts(uid), removeCode(email)])
   await auth.deleteUser(uid)
-  // A request that passed the guard before the Auth user went can have written in the meantime.
-  await firestore.recursiveDelete(getUserDocument(uid))
 }

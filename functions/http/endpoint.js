@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger'
 import { HttpsError, onRequest } from 'firebase-functions/https'
-import { auth } from '../firebase.js'
+import { auth, firestore, getUserDocument } from '../firebase.js'
 
 const DEFAULT_OPTIONS = { invoker: 'public', maxInstances: 20 }
 
@@ -25,9 +25,24 @@ async function authenticateRequest (request) {
   }
 }
 
+// A request that passed the guard just before its account was deleted can write after the deletion has finished.
+async function removeOrphanedData (uid) {
+  try {
+    const user = await getUserDocument(uid).get()
+    if (!user.exists) await firestore.recursiveDelete(user.ref)
+  } catch (error) {
+    logger.error('Removal of orphaned user data failed', { code: error.code })
+  }
+}
+
+function readParameters (request) {
+  if (!request.is('application/octet-stream')) return request.body
+  return Object.fromEntries(new URLSearchParams(request.get('X-Query')))
+}
+
 function parseBody (request, schema) {
   if (!schema) return {}
-  const result = schema.safeParse(request.is('application/octet-stream') ? request.query : request.body)
+  const result = schema.safeParse(readParameters(request))
   if (result.success) return result.data
   const issues = result.error.issues.map(({ path, message }) => ({ path: path.join('.'), message }))
   throw new HttpsError('invalid-argument', 'Boothtape could not accept that. Check what you entered and try again.', { issues })
@@ -57,10 +72,17 @@ function createEndpoint ({ options, schema, handler, identifyCaller }) {
 /**
  * A POST function for signed-in users. `handler({ uid, email, body, request })` returns the JSON response, or throws
  * an HttpsError whose message the app shows. `body` is the output of the zod `schema`, which reads the JSON body or,
- * for an `application/octet-stream` request, the query; the bytes are then in `request.rawBody`.
+ * for an `application/octet-stream` request, the `X-Query` header; the bytes are then in `request.rawBody`.
  */
 export function defineEndpoint ({ options, schema, handler }) {
-  return createEndpoint({ options, schema, handler, identifyCaller: authenticateRequest })
+  async function handleCall (call) {
+    try {
+      return await handler(call)
+    } finally {
+      await removeOrphanedData(call.uid)
+    }
+  }
+  return createEndpoint({ options, schema, handler: handleCall, identifyCaller: authenticateRequest })
 }
 
 /** `defineEndpoint` without the ID-token guard, for the two functions that sign a user in. */

@@ -3,11 +3,12 @@ import { ApiError, createTimeoutError, createUnreachableError } from './api-erro
 
 const DEFAULT_TIMEOUT_MS = 10000
 
-function formatQuery (query = {}) {
+// A header and not the URL, because request logs keep the URL and a query can hold the name of a track.
+function createQueryHeader (query = {}) {
   const pairs = Object.entries(query)
     .filter(([, value]) => value !== undefined && value !== null)
     .map(([name, value]) => `${encodeURIComponent(name)}=${encodeURIComponent(value)}`)
-  return pairs.length > 0 ? `?${pairs.join('&')}` : ''
+  return pairs.length > 0 ? { 'X-Query': pairs.join('&') } : {}
 }
 
 async function readResult (response) {
@@ -23,9 +24,9 @@ export function createApi ({ auth, functionsUrl, fetch, clock }) {
   async function sendRequest (name, { body = {}, bytes, query, headers, isAnonymous = false, signal }) {
     const authorization = isAnonymous ? {} : { Authorization: `Bearer ${await auth.getIdToken()}` }
     throwIfCancelled(signal)
-    const response = await fetch(`${functionsUrl}/${name}${formatQuery(query)}`, {
+    const response = await fetch(`${functionsUrl}/${name}`, {
       method: 'POST',
-      headers: { 'Content-Type': bytes ? 'application/octet-stream' : 'application/json', ...headers, ...authorization },
+      headers: { 'Content-Type': bytes ? 'application/octet-stream' : 'application/json', ...createQueryHeader(query), ...headers, ...authorization },
       body: bytes ?? JSON.stringify(body),
       signal
     }).catch(cause => { throw createUnreachableError(cause) })

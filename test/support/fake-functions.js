@@ -23,9 +23,9 @@ export function createFakeFunctions ({ network } = {}) {
 
     async fetch (url, { headers, body }) {
       if (network?.state.get().isOnline === false) throw new TypeError('Network request failed')
-      const [name, queryText] = url.slice(url.lastIndexOf('/') + 1).split('?')
+      const name = url.slice(url.lastIndexOf('/') + 1)
       const payload = typeof body === 'string' ? { body: JSON.parse(body) } : { bytes: body }
-      const call = { name, uid: headers.Authorization?.replace('Bearer ', ''), query: parseQuery(queryText), headers, ...payload }
+      const call = { name, uid: headers.Authorization?.replace('Bearer ', ''), query: parseQuery(headers['X-Query']), headers, ...payload }
       calls.push(call)
 
       if (!handlers.has(name)) return createResponse(404, null)

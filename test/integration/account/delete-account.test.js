@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import { createTestEmail } from '#test/support/emulator-user.js'
+import express from 'express'
+import { startLoopbackServer } from '#dev/publishing/loopback-server.js'
+import { createTestEmail, signInTestUser } from '#test/support/emulator-user.js'
 import { auth, firestore, signInWithCode } from './local-functions.js'
 import { issueReceipt, submitReceipt } from './receipts.js'
 import { hashEmail } from '../../../functions/account/keyed-hash.js'
+
+const { defineEndpoint } = await import('../../../functions/http/endpoint.js')
 
 const deleteAccount = ({ api }) => api.callFunction('deleteAccount')
 
@@ -15,6 +19,23 @@ test('deletion removes the Auth user, the User record and the data under it', as
 
   await assert.rejects(auth.getUser(account.user.id), { code: 'auth/user-not-found' })
   assert.deepEqual((await firestore.getAll(...documents)).map(snapshot => snapshot.exists), [false, false])
+})
+
+test('data that a request writes after the deletion is removed', async testContext => {
+  const account = await signInTestUser()
+  const document = firestore.doc(`users/${account.uid}/trackId/references`)
+  const slowEndpoint = defineEndpoint({
+    async handler () {
+      await deleteAccount(account)
+      await document.set({ trackCount: 1 })
+    }
+  })
+  const server = await startLoopbackServer({ handleRequest: express().use(slowEndpoint) })
+  testContext.after(server.stop)
+
+  const response = await fetch(server.url, { method: 'POST', headers: { Authorization: `Bearer ${account.idToken}` } })
+  assert.equal(response.status, 200)
+  assert.equal((await document.get()).exists, false)
 })
 
 test("deletion leaves another account's data", async () => {

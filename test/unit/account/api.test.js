@@ -23,10 +23,11 @@ test('a call posts JSON with the ID token', async () => {
   assert.equal(requests[0].headers.Authorization, 'Bearer token')
 })
 
-test('a binary call encodes its query and omits absent values', async () => {
+test('a binary call encodes its query in a header and omits absent values', async () => {
   const { api, requests } = setUpApi()
   await api.callFunction('example', { bytes: Uint8Array.of(1), query: { title: 'a&b=é', offset: 0, absent: undefined } })
-  assert.equal(requests[0].url, 'https://functions.invalid/example?title=a%26b%3D%C3%A9&offset=0')
+  assert.equal(requests[0].url, 'https://functions.invalid/example')
+  assert.equal(requests[0].headers['X-Query'], 'title=a%26b%3D%C3%A9&offset=0')
   assert.equal(requests[0].headers['Content-Type'], 'application/octet-stream')
 })
 
