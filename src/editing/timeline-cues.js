@@ -3,15 +3,30 @@ import { listSegments } from './timeline.js'
 
 const convertToTimelineMs = (region, sourceFrame) => convertFramesToMs(region.startFrame + Math.max(0, sourceFrame - region.sourceStartFrame))
 
+/** The `spans`, each `{ startFrame, endFrame }` in source frames, that overlap `region`. A callback per span is slow on Hermes. */
+function filterSpans (spans, { sourceStartFrame, frameCount }) {
+  const sourceEndFrame = sourceStartFrame + frameCount
+  const overlappingSpans = []
+  for (let index = 0; index < spans.length; index++) {
+    const span = spans[index]
+    if (span.startFrame < sourceEndFrame && span.endFrame > sourceStartFrame) overlappingSpans.push(span)
+  }
+  return overlappingSpans
+}
+
+function listMarkSpans ({ marks, frameCount }) {
+  return marks.map(mark => {
+    // A Mark made as the recording ended belongs to its last frame.
+    const startFrame = Math.min(convertMsToFrames(mark.atMs), frameCount - 1)
+    return { mark, startFrame, endFrame: startFrame + 1 }
+  })
+}
+
 function mapMarks ({ sessions, timeline }) {
+  const spansBySessionId = {}
   const marks = timeline.parts.flatMap(part => {
-    const session = sessions[part.sessionId]
-    return session.marks.flatMap(mark => {
-      // A Mark made as the recording ended belongs to its last frame.
-      const frame = Math.min(convertMsToFrames(mark.atMs), session.frameCount - 1)
-      const isKept = frame >= part.sourceStartFrame && frame < part.sourceStartFrame + part.frameCount
-      return isKept ? [{ ...mark, atMs: convertToTimelineMs(part, frame) }] : []
-    })
+    spansBySessionId[part.sessionId] ??= listMarkSpans(sessions[part.sessionId])
+    return filterSpans(spansBySessionId[part.sessionId], part).map(({ mark, startFrame }) => ({ ...mark, atMs: convertToTimelineMs(part, startFrame) }))
   })
   return marks.sort((first, second) => first.atMs - second.atMs)
 }
@@ -29,16 +44,15 @@ function listTrackSpans (tracks) {
 const isSameRecording = (first, second) => first.title !== '' && first.title === second.title && first.artist === second.artist
 
 function mapTracks ({ sessions, timeline }) {
-  const spansBySessionId = new Map()
+  const spansBySessionId = {}
   const listedUntimedTracks = new Set()
   const tracks = []
   let playingTrack = null
 
   for (const segment of listSegments(timeline)) {
-    if (!spansBySessionId.has(segment.sessionId)) spansBySessionId.set(segment.sessionId, listTrackSpans(sessions[segment.sessionId].tracks))
+    spansBySessionId[segment.sessionId] ??= listTrackSpans(sessions[segment.sessionId].tracks)
     const trackBeforeSplice = playingTrack
-    for (const { track, startFrame, endFrame } of spansBySessionId.get(segment.sessionId)) {
-      if (endFrame <= segment.sourceStartFrame || startFrame >= segment.sourceStartFrame + segment.frameCount) continue
+    for (const { track, startFrame } of filterSpans(spansBySessionId[segment.sessionId], segment)) {
       if (track.atMs === null) {
         if (!listedUntimedTracks.has(track)) tracks.push(track)
         listedUntimedTracks.add(track)

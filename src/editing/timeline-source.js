@@ -3,12 +3,12 @@ import { addFrames, applyGainRamp } from '#app/audio/gain-ramp.js'
 import { packFrames, unpackFrames } from '#app/audio/pcm.js'
 import { openWavSource } from '#app/audio/wav-file.js'
 import { clampNumber } from '#app/common/numbers.js'
-import { listActiveRamps, sliceRegions } from './timeline.js'
+import { sliceRegions } from './regions.js'
 
 // Half a second bounds the time that mixing holds the JavaScript thread between two file reads.
 const MIX_BLOCK_FRAME_COUNT = 24000
 
-const isPlainCopy = layers => layers.length === 1 && listActiveRamps(layers[0]).length === 0
+const isPlainCopy = layers => layers.length === 1 && layers[0].ramps.length === 0
 
 /** An AudioSource that computes `timeline` on demand. `sourcesBySessionId` holds the AudioSource of each original. */
 export function createTimelineSource ({ timeline, sourcesBySessionId }) {
@@ -24,7 +24,7 @@ export function createTimelineSource ({ timeline, sourcesBySessionId }) {
     const mix = { left: new Float32Array(frameCount), right: new Float32Array(frameCount) }
     for (const layer of layers) {
       const frames = unpackFrames(await readLayer(layer))
-      for (const ramp of listActiveRamps(layer)) applyGainRamp(frames, { ...ramp, startIndex: ramp.sourceStartFrame - layer.sourceStartFrame })
+      for (const ramp of layer.ramps) applyGainRamp(frames, { ...ramp, startIndex: ramp.sourceStartFrame - layer.sourceStartFrame })
       addFrames(mix, frames, layer.startFrame)
     }
     return packFrames(mix.left, mix.right)

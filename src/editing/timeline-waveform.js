@@ -1,13 +1,13 @@
 import { SAMPLE_RATE } from '#app/audio/format.js'
 import { applyGainRamp } from '#app/audio/gain-ramp.js'
-import { getEndFrame, listActiveRamps } from './timeline.js'
+import { getEndFrame } from './regions.js'
 
 const FRAMES_PER_MS = SAMPLE_RATE / 1000
 
 /** The gain of `layer` at a source frame, from the Ramps that are long enough to show in a bar. */
 function getVisibleGain ({ layer, sourceFrame, barFrames }) {
   const gain = { left: [1], right: [1] }
-  for (const ramp of listActiveRamps(layer).filter(ramp => ramp.frameCount >= barFrames)) {
+  for (const ramp of layer.ramps.filter(ramp => ramp.frameCount >= barFrames)) {
     applyGainRamp(gain, { ...ramp, startIndex: ramp.sourceStartFrame - Math.round(sourceFrame) })
   }
   return gain.left[0]

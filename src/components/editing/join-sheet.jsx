@@ -13,7 +13,7 @@ import { Column } from '#app/components/common/stack.jsx'
 import { TextField } from '#app/components/common/text-field.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { findContinuation } from '#app/editing/joined-sessions.js'
-import { MAX_TIMELINE_MS, applyJoin, createTimeline } from '#app/editing/timeline.js'
+import { MAX_TIMELINE_MS, createJoinedTimeline, createTimeline } from '#app/editing/timeline.js'
 import { selectFinishedSessions } from '#app/store/library-slice.js'
 import { RangeEditor } from './range-editor.jsx'
 import { TransportRow } from './transport-row.jsx'
@@ -23,10 +23,14 @@ const MAX_LISTED_SESSION_COUNT = 20
 const CROSSFADE_CHOICES_MS = [0, 500, 2000, 5000, 10000]
 const DEFAULT_CROSSFADE_MS = 2000
 const PRE_ROLL_MS = 4000
+const MIN_REMAINING_MS = 1000
 
 /** Asks for a source Session, then for its range and the crossfade. `onJoin` gets the Operation that appends it to `timeline`. */
 export function JoinSheet ({ session, timeline, onJoin, onClose }) {
   const [source, setSource] = useState(null)
+  if (MAX_TIMELINE_MS - convertFramesToMs(timeline.frameCount) < MIN_REMAINING_MS) {
+    return <Sheet title='Join' onClose={onClose}><Text tone='muted'>An edit can be up to 24 hours long. Cut or trim this one before you add more.</Text></Sheet>
+  }
 
   return (
     <Sheet title={source ? `Join “${source.title}”` : 'Join'} isDismissable={!source} onClose={onClose}>
@@ -82,7 +86,7 @@ function JoinForm ({ source, timeline, onJoin, onBack }) {
 
   const sourceTimeline = useMemo(() => createTimeline(source), [source])
   const operation = useMemo(() => ({ type: 'join', sourceSessionId: source.id, ...range, durationMs: crossfadeMs }), [source, range, crossfadeMs])
-  const joinedTimeline = useMemo(() => applyJoin(timeline, operation, source), [timeline, operation, source])
+  const joinedTimeline = useMemo(() => createJoinedTimeline({ timeline, join: operation, sourceSession: source }), [timeline, operation, source])
   const offsetMs = range.startMs + crossfadeMs - durationMs
   const playback = useTimelinePlayback({ timeline: joinedTimeline, offsetMs })
 

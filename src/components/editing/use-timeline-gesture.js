@@ -55,6 +55,7 @@ export function useTimelineGesture ({ view, shownSelection, draggedHandle, limit
       const stepMs = getStepMs(spanMs)
       const atMs = clampNumber(Math.round((handle.atMs + offsetMs + sideOffsetMs) / stepMs) * stepMs, view.startMs.get(), view.startMs.get() + spanMs)
       const selection = moveEdge({ selection: handle.selection, edge: handle.edge, atMs, limits })
+      if (selection.startMs === shownSelection.get().startMs && selection.endMs === shownSelection.get().endMs) return
       shownSelection.set(selection)
       scheduleOnRN(onSelect, selection)
     },

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 import { unpackFrames } from '#app/audio/pcm.js'
 import { UserError } from '#app/common/errors.js'
-import { buildTimeline } from '#app/editing/timeline.js'
+import { buildTimeline, createJoinedTimeline } from '#app/editing/timeline.js'
 import { createTimelineSource } from '#app/editing/timeline-source.js'
 import { createToneSource } from '#test/support/editing/editing-services.js'
 
@@ -81,6 +81,15 @@ test('a build that shares its last operation with an earlier build uses its own 
   buildSessionTimeline([...createCuts(100), sharedCut])
 
   assert.equal(buildSessionTimeline([...createCuts(200), sharedCut]).frameCount, 3100 * 48)
+})
+
+test('a join preview leaves its input timeline unchanged', () => {
+  const timeline = buildSessionTimeline([{ type: 'cut', startMs: 1000, endMs: 2000 }])
+  const expected = structuredClone(timeline)
+
+  createJoinedTimeline({ timeline, join: { type: 'join', startMs: 0, endMs: 4000, durationMs: 2500 }, sourceSession: sessions.a })
+
+  assert.deepEqual(timeline, expected)
 })
 
 test('a source shorter than its record rejects the read', async () => {
