@@ -75,11 +75,17 @@ export async function clips ({ phone, capture }) {
   await capture('clip-rendering')
 
   await phone.page.getByText(/^Making video clip/).waitFor({ state: 'hidden', timeout: 240000 })
+  await phone.evaluate(async ({ services: { editor } }, sessionId) => {
+    await editor.applyOperations({ sessionId }, [{ type: 'cut', startMs: 0, endMs: 30000 }])
+    await editor.saveEdit({ sessionId })
+  }, session.id)
   await phone.navigate(paths.session(session.id))
   await phone.page.getByRole('button', { name: /^Clip Drop at/ }).nth(1).click()
   await phone.page.getByRole('button', { name: /is in Clips$/ }).waitFor()
   await phone.page.getByRole('button', { name: /^Play Drop at/ }).last().scrollIntoViewIfNeeded()
   await capture('clip-sections')
+  await phone.pressButton('More for Edit 1')
+  await capture('edit-actions')
 
   const shortSession = await phone.addSession({ audioMs: 3000 })
   await phone.navigate(paths.session(shortSession.id))

@@ -2,7 +2,7 @@ import { describe, expect, test } from '@jest/globals'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { getOriginalAsset } from '#app/library/assets.js'
 import { paths } from '#app/paths.js'
-import { addToneSession } from '#test/support/editing/editing-services.js'
+import { addToneSession, saveOperations } from '#test/support/editing/editing-services.js'
 import { renderApp } from '#test/support/render-app.jsx'
 
 const getButton = name => screen.getByRole('button', { name })
@@ -104,6 +104,15 @@ describe('Editor', () => {
     expect(app.getSession().editDraft.ops).toEqual([{ type: 'join', sourceSessionId: continuation.id, startMs: 0, endMs: 8000, durationMs: 5000 }])
   })
 
+  test('Join explains the length limit when the edit is 24 hours long', async () => {
+    const app = await openEditor()
+    const dayLongSession = await app.addSession()
+    await act(() => app.services.library.updateSession(dayLongSession.id, draft => { Object.assign(draft, { durationMs: 24 * 3600e3, frameCount: 24 * 3600 * 48000 }) }))
+    await app.navigate(paths.editor(dayLongSession.id))
+    await pressButton('Join')
+    expect(screen.getByText(/up to 24 hours long/)).toBeTruthy()
+  })
+
   test('playback includes an unsaved fade', async () => {
     const app = await openEditor()
     await pressButton('Fade in')
@@ -143,6 +152,27 @@ describe('Editor', () => {
     await screen.findByRole('button', { name: 'Pause edit' })
     await pressButton('Close')
     await waitFor(() => expect(app.devices.audioOutput.isOpen()).toBe(false))
+  })
+})
+
+describe('Edits on Session Detail', () => {
+  async function openSessionWithEdit () {
+    const app = await openPage()
+    const asset = await act(() => saveOperations(app.services, app.session, [{ type: 'cut', startMs: 0, endMs: 1000 }]))
+    return { ...app, asset }
+  }
+
+  test('Share opens Export for the edit', async () => {
+    const app = await openSessionWithEdit()
+    await pressButton('Share Edit 1')
+    expect(app.getPath()).toBe(paths.export(app.asset))
+  })
+
+  test('Edit again opens the operations of the edit', async () => {
+    await openSessionWithEdit()
+    await pressButton('More for Edit 1')
+    await pressButton(/Edit again/)
+    expect(screen.getByText(/Cut 0:00.0–0:01.0/)).toBeTruthy()
   })
 })
 
