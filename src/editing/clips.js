@@ -1,7 +1,9 @@
 import { createId } from '#app/common/create-id.js'
+import { CancelledError, throwIfCancelled } from '#app/common/errors.js'
 import { formatDuration } from '#app/common/format.js'
-import { getRenderPath } from '#app/library/assets.js'
+import { findAssetRecord, getRenderPath } from '#app/library/assets.js'
 import { MAX_TITLE_LENGTH } from '#app/library/session-record.js'
+import { scaleProgress } from '#app/media/progress.js'
 import { requireAssetRecord } from './asset-timeline.js'
 import { assertClipRange, getClipOperations } from './clip-range.js'
 import { buildTimeline } from './timeline.js'
@@ -39,13 +41,26 @@ export function createClips ({ library, tasks, renderer }) {
     await library.updateSession(asset.sessionId, session => { session.clips = session.clips.filter(({ id }) => id !== asset.id) })
   }
 
+  /** Session Detail lists a Clip while it renders. Deleting it there cancels the encoder at its next progress report. */
+  async function renderVideoUnlessDeleted ({ asset, renderVideo }, { signal, onProgress }) {
+    const isDeleted = () => !findAssetRecord(library.getSession(asset.sessionId), asset)
+    const abortController = new AbortController()
+    throwIfCancelled(signal)
+    signal.addEventListener('abort', () => abortController.abort())
+    try {
+      await renderVideo(asset, { signal: abortController.signal, onProgress: progress => isDeleted() ? abortController.abort() : onProgress(progress) })
+    } catch (error) {
+      throw isDeleted() ? new CancelledError() : error
+    }
+  }
+
   async function storeAndRenderClip ({ sessionId, clip, renderVideo }, { signal, onProgress }) {
     const asset = { sessionId, kind: 'clip', id: clip.id }
     const audioShare = clip.kind === 'video' ? AUDIO_SHARE_OF_VIDEO_PROGRESS : 1
     try {
       await library.updateSession(sessionId, session => { session.clips.push(clip) })
-      await renderer.renderAsset(asset, { signal, onProgress: progress => onProgress(progress * audioShare) })
-      if (clip.kind === 'video') await renderVideo(asset, { signal, onProgress: progress => onProgress(audioShare + progress * (1 - audioShare)) })
+      await renderer.renderAsset(asset, { signal, onProgress: scaleProgress(onProgress, 0, audioShare) })
+      if (clip.kind === 'video') await renderVideoUnlessDeleted({ asset, renderVideo }, { signal, onProgress: scaleProgress(onProgress, audioShare, 1) })
     } catch (error) {
       await Promise.allSettled([discardClip(asset)])
       throw error

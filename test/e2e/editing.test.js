@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
+import { getSessionDirectory } from '#app/library/session-record.js'
 import { paths } from '#app/paths.js'
 import { parseTime } from '#app/tracklist/parse-time.js'
 import { openTestPhone } from '#test/support/browser.js'
-import { probeAudio } from '#test/support/ffmpeg.js'
+import { probeAudio, probeMedia, runFfmpeg } from '#test/support/ffmpeg.js'
 import { waitUntil } from '#test/support/wait-until.js'
 
 const DURATION_MS = 40000
@@ -80,5 +81,36 @@ test('a pinch zooms around the fingers and a drag scrolls', async t => {
 
   assertNear(centerMs, DURATION_MS / 2, 'the centre after the pinch')
   assert.ok(scrolledCenterMs > 8000 && scrolledCenterMs < 15000, `the centre after the drag is ${scrolledCenterMs} ms`)
+  assert.deepEqual(phone.errors, [])
+})
+
+/** Resolves to `[red, green, blue]`, the mean colour of the frame at `atSeconds`. */
+async function readMeanColor (videoPath, atSeconds) {
+  const { stdout } = await runFfmpeg(['-ss', String(atSeconds), '-i', videoPath, '-frames:v', '1', '-s', '1x1', '-f', 'rawvideo', '-pix_fmt', 'rgb24', '-'])
+  return [...stdout]
+}
+
+test('a clip of a filmed session shows the footage of its range', async t => {
+  const phone = await openTestPhone(t)
+  await phone.signIn()
+  const session = await phone.addSession({ audioMs: 20000 })
+  const videoPath = `${getSessionDirectory(session)}/video.mp4`
+  // The picture turns from red to blue at 10 s of the video, which is 12 s of the audio and 7 s of the Clip.
+  await runFfmpeg(['-f', 'lavfi', '-i', "color=red:s=160x90:r=30:d=18,drawbox=c=blue:t=fill:enable='gte(t,10)'", await phone.getAbsolutePath(videoPath)])
+  await phone.evaluate(
+    ({ services }, { id, fields }) => services.library.updateSession(id, draft => { Object.assign(draft, fields) }),
+    { id: session.id, fields: { videoPath, videoOffsetMs: 2000 } }
+  )
+
+  await phone.navigate(paths.clipMaker(session.id, 15000))
+  await phone.page.getByRole('radio', { name: '15 s' }).click()
+  await phone.pressButton('Save clip')
+  await phone.page.getByText('Your clip is saved').waitFor()
+
+  const clipPath = await phone.getAbsolutePath((await phone.getSessions())[0].clips[0].path)
+  const { streams } = await probeMedia(clipPath)
+  assert.deepEqual(streams.map(stream => [stream.codec_name, Number(stream.duration)]), [['h264', 15], ['aac', 15]])
+  const [[redBefore], [redAfter]] = [await readMeanColor(clipPath, 6.95), await readMeanColor(clipPath, 7.02)]
+  assert.ok(redBefore > 200 && redAfter < 50, `the red channel is ${redBefore} before 7 s and ${redAfter} after it`)
   assert.deepEqual(phone.errors, [])
 })

@@ -90,6 +90,21 @@ test('a failed video render leaves no clip and no file', async () => {
   assert.deepEqual([listClips(), mediaStore.listFilePaths()], [[], [session.audioPath]])
 })
 
+test('deleting a clip during its video render aborts the encoder and rejects as cancelled', async () => {
+  const { createClip, library, session } = await openSession()
+  let encoderSignal
+
+  async function renderVideo (asset, { signal, onProgress }) {
+    encoderSignal = signal
+    await library.updateSession(session.id, draft => { draft.clips = [] })
+    onProgress(0.5)
+    throw new Error('the audio input is missing')
+  }
+
+  await assert.rejects(createClip({ kind: 'video', renderVideo }), CancelledError)
+  assert.equal(encoderSignal.aborted, true)
+})
+
 test('cancelling the task leaves no clip and no file', async () => {
   const { createClip, listClips, mediaStore, session, tasks } = await openSession()
   const rejection = assert.rejects(createClip(), CancelledError)
