@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x'
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { useLayoutEffect } from 'react'
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native'
 import { Modal, Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { ThemeContext, createThemedStyles, useTheme } from '#app/styles/theme.js'
@@ -17,11 +18,15 @@ export function Sheet ({ title, onClose, isDismissable = true, children }) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
 
+  // KeyboardAvoidingView does not notice a keyboard that is open already. A field with autoFocus opens it again.
+  useLayoutEffect(() => { Keyboard.dismiss() }, [])
+
   return (
     <Portal>
       <ThemeContext value={theme}>
-        <Modal visible dismissable={isDismissable} onDismiss={onClose} overlayAccessibilityLabel='Dismiss' style={styles.overlay} contentContainerStyle={styles.container}>
-          <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={insets.top} style={styles.container}>
+        <Modal visible dismissable={isDismissable} onDismiss={onClose} overlayAccessibilityLabel='Dismiss' style={styles.overlay} contentContainerStyle={styles.surface}>
+          <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={insets.top} style={styles.fill}>
+            <Pressable accessible={false} tabIndex={-1} disabled={!isDismissable} onPress={onClose} style={styles.fill} />
             <View role='dialog' aria-label={title} style={styles.sheet}>
               <Row isSpread style={styles.header}>
                 <Text role='heading' variant='title' numberOfLines={2} style={styles.title}>{title}</Text>
@@ -40,7 +45,9 @@ export function Sheet ({ title, onClose, isDismissable = true, children }) {
 
 const useStyles = createThemedStyles(colors => ({
   overlay: { marginBottom: 0 },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none', shadowOpacity: 0, elevation: 0 },
+  // On iOS, Paper stretches the surface's inner layer only for a height, and its outer layer covers the backdrop.
+  surface: { height: '100%', shadowOpacity: 0, elevation: 0 },
+  fill: { flex: 1 },
   sheet: { flexShrink: 1, backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.border },
   header: { paddingLeft: PAGE_MARGIN, paddingRight: SPACE.xs, paddingVertical: SPACE.sm },
   title: { flex: 1 },

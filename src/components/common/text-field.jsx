@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { startTransition, useEffect, useState } from 'react'
 import { TextInput, View } from 'react-native'
 import { createThemedStyles, useTheme } from '#app/styles/theme.js'
 import { SPACE } from '#app/styles/tokens.js'
@@ -7,11 +7,20 @@ import { Column, Row } from './stack.jsx'
 import { Text, useTextAppearance } from './text.jsx'
 
 /** A labelled TextInput with its `error` or `hint` below. `labelAccessory` sits beside the label, `children` inside the frame. */
-export function TextField ({ label, isLabelHidden, labelAccessory, icon, error, hint, style, inputStyle, children, onBlur, ...inputProps }) {
+export function TextField ({ label, isLabelHidden, labelAccessory, icon, error, hint, style, inputStyle, children, value, onChangeText, onBlur, ...inputProps }) {
   const styles = useStyles()
   const { colors, isDark } = useTheme()
   const appearance = useTextAppearance({ variant: 'body' })
   const [isFocused, setIsFocused] = useState(false)
+
+  // In a Sheet, the Portal delivers `value` one commit late, and TextInput would restore the old text in between.
+  const [typedText, setTypedText] = useState(null)
+  useEffect(() => { startTransition(() => setTypedText(null)) }, [typedText])
+
+  function handleChangeText (text) {
+    setTypedText(text)
+    onChangeText?.(text)
+  }
 
   function handleBlur (event) {
     setIsFocused(false)
@@ -27,6 +36,8 @@ export function TextField ({ label, isLabelHidden, labelAccessory, icon, error, 
           {...appearance}
           {...inputProps}
           aria-label={label}
+          value={typedText ?? value}
+          onChangeText={handleChangeText}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           keyboardAppearance={isDark ? 'dark' : 'light'}

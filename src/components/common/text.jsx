@@ -11,7 +11,7 @@ export function useTextAppearance ({ variant = 'body', tone, hasGlow = false }) 
   const { colors } = useTheme()
   const color = colors[tone ?? (MUTED_VARIANTS.includes(variant) ? 'muted' : 'text')]
   return {
-    style: [variantStyles[variant], { color }, hasGlow && { textShadowColor: colors.glow, textShadowRadius: 12 }],
+    style: [variantStyles[variant], { color }, hasGlow && { textShadowColor: colors.glow, textShadowOffset: { width: 0, height: 0 }, textShadowRadius: 12 }],
     maxFontSizeMultiplier: TEXT_STYLES[variant].fontFamily === FONTS.display ? MAX_FONT_SCALE.display : MAX_FONT_SCALE.text
   }
 }
