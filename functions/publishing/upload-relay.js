@@ -77,8 +77,12 @@ export function createUploadRelay ({ account, record }) {
   }
 
   async function getStatus () {
-    const { url } = await getUpload()
-    return await fetchUploadStatus(account, url) ?? { state: 'failed', reason: 'It no longer has the file.' }
+    const upload = await getUpload()
+    const status = await fetchUploadStatus(account, upload.url)
+    if (status) return status
+    // The status API can lag behind the upload server, and `failed` would let a retry publish a second copy.
+    const isComplete = await protocol.fetchOffset(account, upload) === upload.sizeBytes
+    return isComplete ? { state: 'processing' } : { state: 'failed', reason: 'It no longer has the file.' }
   }
 
   /** Removes an incomplete upload at the service. The record stays, so that a retry cannot publish twice. */

@@ -1,6 +1,7 @@
 import { throwIfCancelled } from '#app/common/errors.js'
 import { createId } from '#app/common/create-id.js'
 import { jobActivityChanged, selectTarget } from '#app/store/publishing-slice.js'
+import { isUploaded } from './publish-job.js'
 
 const MAX_PROCESSING_MS = 24 * 3600e3
 
@@ -63,7 +64,7 @@ export function createJobRunner ({ store, clock, notices, jobs, uploadFiles, con
 
   /** Resolves to `{ isProcessing }`. When it is false, the job has ended. */
   async function runAttempt ({ job, signal }) {
-    if (job.uploadedAt === null) await uploadFile(job, signal)
+    if (!isUploaded(job)) await uploadFile(job, signal)
     const status = await connections.runWithConnection(job.service, connection => publisher.getStatus({ connection, uploadId: job.uploadId, signal }))
     throwIfCancelled(signal)
     const outcome = getOutcome(job, status)

@@ -4,6 +4,7 @@ import { observeStore } from '#app/store/observe-store.js'
 import { jobActivityChanged, selectActiveJobs, selectJobActivity, selectTarget } from '#app/store/publishing-slice.js'
 import { describeUnusableTarget } from './connections.js'
 import { TemporaryError } from './publish-errors.js'
+import { isUploaded } from './publish-job.js'
 import { selectWaitReason } from './wait-reason.js'
 
 const FIRST_DELAY_MS = 2000
@@ -45,7 +46,7 @@ export function createJobScheduler ({ store, clock, keepAwake, jobs, jobRunner }
       if (!canContinue || target.state !== 'connected') run.abortController.abort()
     } else if (target.state !== 'connected') {
       failJob(job, describeUnusableTarget(target))
-    } else if (!waitReason && !cancelDelayByJobId.has(job.id) && (job.uploadedAt !== null || !isUploadRunning())) {
+    } else if (!waitReason && !cancelDelayByJobId.has(job.id) && (isUploaded(job) || !isUploadRunning())) {
       startRun(job)
     }
   }
@@ -54,7 +55,7 @@ export function createJobScheduler ({ store, clock, keepAwake, jobs, jobRunner }
 
   function startRun (job) {
     const abortController = new AbortController()
-    const isUpload = job.uploadedAt === null
+    const isUpload = !isUploaded(job)
     // The system suspends the app, and so the upload, when the screen locks.
     if (isUpload) keepAwake.activate()
     const ended = runAttempt(job, abortController.signal).finally(() => {

@@ -5,6 +5,9 @@ export const LARGE_UPLOAD_BYTES = 50e6
 
 export const isJobActive = job => ['queued', 'uploading', 'processing'].includes(job.state)
 
+/** Whether the service has the whole file, which it then publishes whatever becomes of the job. */
+export const isUploaded = job => job.uploadedAt !== null
+
 export const getJobAsset = job => ({ sessionId: job.sessionId, kind: job.assetKind, id: job.assetId })
 
 export const isSameUpload = (first, second) => ['assetKind', 'assetId', 'service', 'format'].every(field => first[field] === second[field])

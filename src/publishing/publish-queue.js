@@ -4,7 +4,7 @@ import { selectTarget } from '#app/store/publishing-slice.js'
 import { describeUnusableTarget } from './connections.js'
 import { createJobRunner } from './job-runner.js'
 import { createJobScheduler } from './job-scheduler.js'
-import { createJobRecords, createPublishJob, getJobAsset, isJobActive, isSameUpload } from './publish-job.js'
+import { createJobRecords, createPublishJob, getJobAsset, isJobActive, isSameUpload, isUploaded } from './publish-job.js'
 import { findLimitErrors } from './publish-limits.js'
 import { createUploadFiles } from './upload-files.js'
 
@@ -28,6 +28,7 @@ export function createPublishQueue ({ store, clock, keepAwake, notices, library,
   }
 
   const hasActiveDuplicate = job => jobs.listAll().some(other => isJobActive(other) && isSameUpload(other, job))
+  const hasLaterUpload = job => jobs.listAll().some(other => isUploaded(other) && other.uploadedAt > job.createdAt && isSameUpload(other, job))
 
   async function createCheckedJob ({ asset, serviceId, format, details, isMeteredAllowed }) {
     const service = getConnectedService(serviceId)
@@ -66,12 +67,15 @@ export function createPublishQueue ({ store, clock, keepAwake, notices, library,
   }
 
   async function retry (job) {
-    const { state, uploadedAt } = jobs.get(job)
-    if (state !== 'failed' && state !== 'cancelled') return
+    const currentJob = jobs.get(job)
+    if (currentJob.state !== 'failed' && currentJob.state !== 'cancelled') return
     getConnectedService(job.service)
-    if (uploadedAt === null) getAssetRecord(getJobAsset(job))
     if (hasActiveDuplicate(job)) throw new UserError('This file is already on its way there.')
-    await jobs.update(job, { state: uploadedAt === null ? 'queued' : 'processing', error: null })
+    if (isUploaded(currentJob)) return jobs.update(job, { state: 'processing', error: null })
+
+    getAssetRecord(getJobAsset(job))
+    if (hasLaterUpload(job)) throw new UserError('This file has been published there since. For a second copy, use Publish.')
+    await jobs.update(job, { state: 'queued', error: null })
   }
 
   /** Removes an ended job from the list. What it published stays at the service. */
@@ -84,7 +88,7 @@ export function createPublishQueue ({ store, clock, keepAwake, notices, library,
   async function activate () {
     for (const job of jobs.listAll()) {
       await scheduler.requeueJob(job)
-      if (!isJobActive(job) || job.uploadedAt !== null) await uploadFiles.remove(job)
+      if (!isJobActive(job) || isUploaded(job)) await uploadFiles.remove(job)
     }
     scheduler.start()
   }

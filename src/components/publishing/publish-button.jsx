@@ -9,7 +9,7 @@ import { Sheet } from '#app/components/common/sheet.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { useAction } from '#app/hooks/use-action.js'
 import { useServices } from '#app/hooks/use-services.js'
-import { LARGE_UPLOAD_BYTES } from '#app/publishing/publish-job.js'
+import { LARGE_UPLOAD_BYTES, isJobActive, isUploaded } from '#app/publishing/publish-job.js'
 import { selectIsMetered } from '#app/store/network-slice.js'
 
 /** The Publish tap, with its two questions: a file that is published already, and a large upload on mobile data. */
@@ -26,7 +26,7 @@ export function PublishButton ({ session, form: { asset, uploads, details }, onP
   }, { onSuccess: onPublished })
 
   const repeatedUpload = uploads.find(({ service, format }) =>
-    session.publishJobs.some(job => job.state === 'done' && job.assetId === asset.id && job.service === service.id && job.format === format)
+    session.publishJobs.some(job => !isJobActive(job) && isUploaded(job) && job.assetId === asset.id && job.service === service.id && job.format === format)
   )
   const largeBytes = uploads.filter(({ sizeBytes }) => sizeBytes > LARGE_UPLOAD_BYTES).reduce((sum, { sizeBytes }) => sum + sizeBytes, 0)
   const checkNetwork = () => isMetered && largeBytes > 0 ? setQuestion('metered') : publish.run({ isMeteredAllowed: false })

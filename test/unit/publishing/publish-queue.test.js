@@ -117,6 +117,24 @@ test('retry is refused while the same file is being sent by another job', async 
   await assert.rejects(app.publishQueue.retry(job), /already on its way/)
 })
 
+test('retry is refused after a later job has published the same file', async () => {
+  const { app, asset, job } = await startHeldUpload()
+  await app.publishQueue.cancel(job)
+  await app.clock.advance(1000)
+  await app.waitForState(await app.publish(asset), 'done')
+  await assert.rejects(app.publishQueue.retry(job), /published there since/)
+})
+
+test('retry continues a job that repeats an earlier publication on purpose', async () => {
+  const { app, asset } = await launchConnectedPublishing()
+  await app.waitForState(await app.publish(asset), 'done')
+  app.setNetwork({ isOnline: false })
+  const job = await app.publish(asset)
+  await app.publishQueue.cancel(job)
+  await app.publishQueue.retry(job)
+  assert.equal(app.getJob(job).state, 'queued')
+})
+
 test('deleting a Session stops its upload and leaves no file', async () => {
   const { app, asset } = await startHeldUpload({ format: 'aac' })
   await app.library.deleteSession(asset.sessionId)

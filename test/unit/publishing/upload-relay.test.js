@@ -56,6 +56,16 @@ for (const protocol of ['tus', 'contentRange']) {
   })
 }
 
+test('a complete upload that the status API does not list yet is processing', async t => {
+  const { url } = await startServer(t, request => request.url.startsWith('/api') ? [404] : [200, { 'Upload-Offset': '10' }])
+  assert.deepEqual(await createRelay({ url, storedUrl: url }).getStatus(), { state: 'processing' })
+})
+
+test('an upload that the service has lost is failed', async t => {
+  const { url } = await startServer(t, () => [404])
+  assert.equal((await createRelay({ url, storedUrl: url }).getStatus()).state, 'failed')
+})
+
 test('a stored URL on a host that is no longer configured is not contacted', async t => {
   const other = await startServer(t)
   const { url } = await startServer(t)
