@@ -5,15 +5,22 @@ import { destinationChosen, liveStatusChanged, selectLiveStatus } from '#app/sto
 import { selectIsOnline } from '#app/store/network-slice.js'
 import { createBroadcast } from './broadcast.js'
 
+// A set can be continued days later from its Session, and must not go live unasked then.
+const MAX_RESUME_GAP_MS = 15 * 60e3
+
 export const getLiveSubtitle = timeMs => `Live · ${formatDateTime(timeMs)}`
 
 const isUnfinished = record => record.state === 'setup' || record.state === 'live'
 
-/** Streams the recording while the stream is on. It turns itself off when the recording ends, so no set goes out by accident. */
+/**
+ * Streams the recording while the stream is on. It turns itself off when the recording ends, so no set goes out by accident,
+ * and on again only for the next part of a set that was interrupted while it was live.
+ */
 export function createLiveStream ({ store, clock, library, notices, recorder, liveOutput }) {
   let destination = null
   let sessionId = null
   let run = null
+  let previousStream = null
   let unsubscribe = null
 
   // A failed save must not disturb the stream or the recording, and the library repeats it with the next one.
@@ -29,8 +36,9 @@ export function createLiveStream ({ store, clock, library, notices, recorder, li
       updateRecord(run, { state: 'live', startedAt: clock.getTimeMs() })
     }
     if (status.phase === 'failed') {
+      const problem = run.hasStarted ? 'The live stream stopped.' : 'The stream could not start. Check its address and key.'
       stopRun({ state: 'failed', shouldFlush: false })
-      notices.emit({ tone: 'error', message: 'The live stream stopped. Your set is still recording.' })
+      notices.emit({ tone: 'error', message: `${problem} Your set is still recording.` })
     }
   }
 
@@ -65,18 +73,21 @@ export function createLiveStream ({ store, clock, library, notices, recorder, li
     await saved
   }
 
+  function setDestination (nextDestination) {
+    destination = nextDestination
+    store.dispatch(destinationChosen(destination?.name ?? null))
+  }
+
   /** Streams to `nextDestination`: at once during a recording, otherwise from the start of the next one. */
   function turnOn (nextDestination) {
     if (!selectIsOnline(store.getState())) throw new UserError('Needs internet. Connect and try again.', { code: 'offline' })
     if (run) return
-    destination = nextDestination
-    store.dispatch(destinationChosen(destination.name))
+    setDestination(nextDestination)
     if (sessionId) startRun()
   }
 
   function turnOff ({ shouldFlush = false } = {}) {
-    destination = null
-    store.dispatch(destinationChosen(null))
+    setDestination(null)
     return stopRun({ state: 'ended', shouldFlush })
   }
 
@@ -96,16 +107,24 @@ export function createLiveStream ({ store, clock, library, notices, recorder, li
     if (selectLiveStatus(store.getState())?.phase === 'failed') turnOn(destination)
   }
 
+  function handleRecordingStart (session) {
+    const isResumable = previousStream !== null && previousStream.sessionId === session.previousSessionId &&
+      clock.getTimeMs() - previousStream.endedAt <= MAX_RESUME_GAP_MS
+    if (!destination && isResumable) setDestination(previousStream.destination)
+    sessionId = session.id
+    if (destination) startRun()
+  }
+
+  function handleRecordingEnd () {
+    previousStream = run && { sessionId, destination, endedAt: clock.getTimeMs() }
+    sessionId = null
+    turnOff({ shouldFlush: true })
+  }
+
   function handleRecorderEvent (event) {
     if (event.type === 'audio') run?.broadcast?.addAudio(event.bytes)
-    if (event.type === 'started') {
-      sessionId = event.sessionId
-      if (destination) startRun()
-    }
-    if (event.type === 'ended') {
-      sessionId = null
-      turnOff({ shouldFlush: true })
-    }
+    if (event.type === 'started') handleRecordingStart(library.getSession(event.sessionId))
+    if (event.type === 'ended') handleRecordingEnd()
   }
 
   async function activate () {

@@ -1,17 +1,17 @@
-import { useEffect } from 'react'
 import { useSelector } from 'react-redux'
+import { Navigate } from 'react-router-native'
 import { Banner } from '#app/components/common/banner.jsx'
+import { OfflineBanner } from '#app/components/common/offline-banner.jsx'
 import { SegmentedControl } from '#app/components/common/segmented-control.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Page } from '#app/components/layout/page.jsx'
 import { EventPicker } from '#app/components/live/event-picker.jsx'
 import { GoLiveButtons } from '#app/components/live/go-live-buttons.jsx'
 import { LivePreview } from '#app/components/live/live-preview.jsx'
-import { LiveStatus } from '#app/components/live/live-status.jsx'
 import { PastedKeyFields } from '#app/components/live/pasted-key-fields.jsx'
 import { useLiveDestination } from '#app/components/live/use-live-destination.js'
-import { OfflineBanner } from '#app/components/publishing/query-placeholder.jsx'
-import { useServices } from '#app/hooks/use-services.js'
+import { useHeldInput } from '#app/components/recording/use-held-input.js'
+import { paths } from '#app/paths.js'
 import { selectLiveStatus } from '#app/store/live-slice.js'
 import { selectIsOnline } from '#app/store/network-slice.js'
 import { selectSettings } from '#app/store/settings-slice.js'
@@ -19,14 +19,13 @@ import { selectSettings } from '#app/store/settings-slice.js'
 const SOURCE_OPTIONS = [{ value: 'account', label: 'My account' }, { value: 'pasted', label: 'Paste a key' }]
 
 export function LiveSetupPage () {
-  const { inputMonitor } = useServices()
   const isOnline = useSelector(selectIsOnline)
   const isStreaming = useSelector(state => ![undefined, 'failed'].includes(selectLiveStatus(state)?.phase))
   const { isFilmingEnabled } = useSelector(selectSettings)
   const destination = useLiveDestination()
-  useEffect(() => inputMonitor.hold(), [inputMonitor])
+  useHeldInput()
 
-  if (isStreaming) return <Page title='Live stream'><LivePreview /><LiveStatus /></Page>
+  if (isStreaming) return <Navigate replace to={paths.recording} />
 
   return (
     <Page title='Live stream' footer={<GoLiveButtons destination={destination} />}>

@@ -2,10 +2,10 @@ import { formatDateTime } from '#app/common/format.js'
 import { Banner } from '#app/components/common/banner.jsx'
 import { ChoiceRow } from '#app/components/common/choice-row.jsx'
 import { ListRow } from '#app/components/common/list-row.jsx'
+import { QueryPlaceholder } from '#app/components/common/query-placeholder.jsx'
 import { Section } from '#app/components/common/section.jsx'
 import { ConnectButton } from '#app/components/publishing/connect-button.jsx'
 import { describeTarget } from '#app/components/publishing/describe-target.js'
-import { QueryPlaceholder } from '#app/components/publishing/query-placeholder.jsx'
 
 export function EventPicker ({ destination }) {
   const { services, target, eventsQuery, event: chosenEvent, setEventId, setSource } = destination

@@ -67,6 +67,27 @@ test('the end of the recording sends the last audio, closes the record and turns
   assert.deepEqual([app.getRecords()[0].state, selectLiveDestinationName(app.store.getState()), app.memoryLiveOutput.openCount], ['ended', null, 0])
 })
 
+for (const [description, { isNextPart = true, gapMs = 0, isEndedByUser = false }, expectedPhase] of [
+  ['the next part of an interrupted set goes live again', {}, 'live'],
+  ['a new set after an interrupted one is not streamed', { isNextPart: false }, undefined],
+  ['a next part that starts 16 minutes later is not streamed', { gapMs: 16 * 60e3 }, undefined],
+  ['the next part is not streamed after the user ended the stream', { isEndedByUser: true }, undefined]
+]) {
+  test(description, async () => {
+    const app = await startStreaming()
+    const [previousSessionId] = Object.keys(app.library.getSessionsById())
+    if (isEndedByUser) await app.liveStream.turnOff()
+    app.events.emit({ type: 'ended' })
+    await app.clock.advance(gapMs)
+
+    const { sessionId } = await app.addSession()
+    if (isNextPart) await app.library.updateSession(sessionId, session => { session.previousSessionId = previousSessionId })
+    app.events.emit({ type: 'started', sessionId })
+    await app.feedAudio(1000)
+    assert.equal(app.getStatus()?.phase, expectedPhase)
+  })
+}
+
 test('a drop is retried three times, 5 s apart, and then the stream fails', async () => {
   const app = await startStreaming()
   app.liveOutputScript.fault.set('down')

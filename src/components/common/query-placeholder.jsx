@@ -1,13 +1,9 @@
-import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useSelector } from 'react-redux'
 import { getUserMessage } from '#app/common/errors.js'
-import { Banner } from '#app/components/common/banner.jsx'
-import { SkeletonRows } from '#app/components/common/skeleton.jsx'
 import { selectIsOnline } from '#app/store/network-slice.js'
-
-export function OfflineBanner ({ message }) {
-  return <Banner tone='warning' icon={WifiOff} title='Needs internet' message={message} />
-}
+import { Banner } from './banner.jsx'
+import { OfflineBanner } from './offline-banner.jsx'
+import { SkeletonRows } from './skeleton.jsx'
 
 /** What stands in for the result of `query` while it is offline, failed or loading. `subject` names the result: "your services". */
 export function QueryPlaceholder ({ query, subject, rowCount = 2 }) {
