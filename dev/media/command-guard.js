@@ -4,7 +4,7 @@ const FLAGS = new Set(['-vn', '-an', '-shortest', '-noaccurate_seek', '-show_for
 const PLAIN_OPTIONS = new Set([
   '-map', '-map_metadata', '-map_chapters', '-t', '-ss', '-itsoffset', '-itsscale', '-ignore_length', '-frames:v',
   '-c', '-c:a', '-c:v', '-b:a', '-b:v', '-maxrate', '-bufsize', '-ar', '-ac', '-r', '-g', '-pix_fmt', '-colorspace', '-aac_coder',
-  '-rf64', '-movflags', '-flvflags', '-rw_timeout', '-flush_packets', '-max_interleave_delta'
+  '-rf64', '-movflags', '-flvflags', '-rw_timeout', '-rtmp_app', '-rtmp_playpath', '-flush_packets', '-max_interleave_delta'
 ])
 const FILTER_OPTIONS = new Set(['-af', '-vf', '-filter_complex'])
 

@@ -1,5 +1,4 @@
 import { SAMPLE_RATE } from '#app/audio/format.js'
-import { readChunks } from '#app/audio/read-chunks.js'
 import { createWavWriter } from '#app/audio/wav-file.js'
 import { getWavSizeBytes } from '#app/audio/wav-header.js'
 import { UserError, throwIfCancelled } from '#app/common/errors.js'
@@ -12,6 +11,8 @@ import { scaleProgress, trackOutputTime } from './progress.js'
 import { TranscoderError } from './transcoder.js'
 import { createVideoTrack } from './video-track.js'
 
+// A copy does little work per sample, so the cost of each file call dominates with short chunks.
+const COPY_CHUNK_FRAMES = 8 * SAMPLE_RATE
 const RENDER_SHARE = 0.2
 const VIDEO_ENCODING_END = 0.85
 
@@ -37,14 +38,11 @@ export function createAssetEncoder ({ transcoder, titleRenderer, mediaStore, tem
     if (asset.kind === 'master') await assetAudio.prepareFile(asset, { signal })
     const source = await assetAudio.openSource(asset)
     const writer = createWavWriter({ mediaStore, path })
-    await readChunks({
-      source,
-      signal,
-      async handleChunk (bytes, endFrame) {
-        await writer.append(bytes)
-        onProgress?.(endFrame / source.frameCount)
-      }
-    })
+    while (writer.frameCount < source.frameCount) {
+      throwIfCancelled(signal)
+      await writer.append(await source.readFrames(writer.frameCount, COPY_CHUNK_FRAMES))
+      onProgress?.(writer.frameCount / source.frameCount)
+    }
     await writer.finish()
   }
 

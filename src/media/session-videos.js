@@ -1,7 +1,7 @@
 import { clampNumber } from '#app/common/numbers.js'
 import { inspectMedia } from './inspect-media.js'
 
-export const MAX_VIDEO_ADJUSTMENT_MS = 5000
+const MAX_VIDEO_ADJUSTMENT_MS = 5000
 
 /** The MediaInfo of a file that holds a picture, or null when it is missing or damaged. */
 export async function inspectVideo ({ transcoder, mediaStore, path }) {
