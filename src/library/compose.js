@@ -1,9 +1,9 @@
 import { createAssetAudio } from './asset-audio.js'
 import { createMarks } from './marks.js'
 
-export function composeLibrary ({ library, mediaStore, editor, mastering, clips }) {
+export function composeLibrary ({ library, mediaStore, tasks, editor, mastering, clips }) {
   return {
-    assetAudio: createAssetAudio({ library, mediaStore, editor, mastering, clips }),
+    assetAudio: createAssetAudio({ library, mediaStore, tasks, editor, mastering, clips }),
     marks: createMarks({ library })
   }
 }

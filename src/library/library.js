@@ -2,6 +2,7 @@ import { createNextState } from '@reduxjs/toolkit'
 import pLimit from 'p-limit'
 import { createId } from '#app/common/create-id.js'
 import { UserError } from '#app/common/errors.js'
+import { RESERVED_BYTES } from '#app/files/free-space.js'
 import { libraryLoaded, selectSession, selectSessionsById, sessionChanged, sessionRemoved } from '#app/store/library-slice.js'
 import { parseRecord, serializeRecord } from '#app/store/stored-record.js'
 import { AUDIO_FILE_NAME, MAX_TITLE_LENGTH, createSessionRecord, getSessionDirectory, isSessionRecord } from './session-record.js'
@@ -84,13 +85,25 @@ export function createLibrary ({ store, storage, mediaStore, tasks, accountDirec
     await tasks.cancelForSession(sessionId)
     for (const hook of deleteHooks) await hook.release?.(session)
 
-    // The tombstone lets the next launch finish a deletion that a crash interrupted.
     await runSerially(async () => {
-      await storage.setItem(KEY_PREFIX + sessionId, serializeRecord({ ...session, isDeleted: true }))
+      await saveTombstone(session)
       unsavedIds.delete(sessionId)
       store.dispatch(sessionRemoved(sessionId))
     })
     await removeDeletedSession(session)
+  }
+
+  /** The tombstone lets the next launch finish a deletion that a crash interrupted. */
+  async function saveTombstone (session) {
+    const writeRecord = () => storage.setItem(KEY_PREFIX + session.id, serializeRecord({ ...session, isDeleted: true }))
+    try {
+      await writeRecord()
+    } catch (error) {
+      if (await mediaStore.getFreeBytes() >= RESERVED_BYTES) throw error
+      // On a full phone, only the Session's own files can make room for the write.
+      await mediaStore.remove(getSessionDirectory(session))
+      await writeRecord()
+    }
   }
 
   async function removeDeletedSession (session) {

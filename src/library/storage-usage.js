@@ -6,7 +6,7 @@ function listRenderedAssets (session) {
     .filter(asset => asset.kind !== 'original')
     .map(asset => {
       const { renderedPath, path } = findAssetRecord(session, asset)
-      return { ...asset, sessionTitle: session.title, paths: [renderedPath, path].filter(Boolean), isInUse: isAssetBeingPublished(session, asset) }
+      return { ...asset, sessionTitle: session.title, paths: [renderedPath, path].filter(Boolean), isBeingPublished: isAssetBeingPublished(session, asset) }
     })
     .filter(asset => asset.paths.length > 0)
 }

@@ -41,6 +41,7 @@ export function createTasks ({ store }) {
 
   return {
     run,
+    isRunningForSession: sessionId => [...runningTasks.values()].some(task => task.sessionId === sessionId),
     cancel: id => cancelMatching(task => task.id === id),
     cancelForSession: sessionId => cancelMatching(task => task.sessionId === sessionId),
     dispose: () => cancelMatching(() => true)

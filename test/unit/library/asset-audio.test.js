@@ -40,6 +40,20 @@ test('the file of a queued upload is not removed', async () => {
   await assert.rejects(assetAudio.removeRenderedFiles(master), /being published/)
 })
 
+test('a file is not removed while a task of its Session runs', async () => {
+  const { assetAudio, tasks, master } = await launchWithMaster()
+  const operation = () => assert.rejects(assetAudio.removeRenderedFiles(master), /in use/)
+  await tasks.run({ kind: 'export', sessionId: master.sessionId, operation })
+})
+
+test('a file whose removal failed is still listed in the storage usage', async () => {
+  const { assetAudio, mediaStore, master, getSession } = await launchWithMaster()
+  mediaStore.failWhen(({ method }) => method === 'remove')
+  await assert.rejects(assetAudio.removeRenderedFiles(master))
+  const { renderedAssets } = await measureStorageUsage({ sessions: [getSession()], mediaStore })
+  assert.ok(renderedAssets.some(({ id }) => id === master.id))
+})
+
 test('an original is never removed as a rendered file', async () => {
   const { assetAudio, mediaStore, getSession } = await launchWithMaster()
   await assert.rejects(assetAudio.removeRenderedFiles(getOriginalAsset(getSession())), RangeError)

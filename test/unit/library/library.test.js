@@ -76,6 +76,14 @@ test('delete removes every file and the record', async () => {
   assert.deepEqual([...core.deviceStorage.values.keys()], [])
 })
 
+test('delete succeeds when the storage has no room for a write', async () => {
+  const { core, session } = await launchWithSession()
+  core.mediaStore.getFreeBytes = async () => 0
+  core.deviceStorage.failWhen(({ method }) => method === 'setItem' && core.mediaStore.listFilePaths().length > 0)
+  await core.library.deleteSession(session.id)
+  assert.equal(core.library.getSession(session.id), undefined)
+})
+
 test('delete refuses the Session that is being recorded', async () => {
   const { core, session } = await launchWithSession({ state: 'recording' })
   await assert.rejects(core.library.deleteSession(session.id), /Stop the recording/)
