@@ -7,6 +7,7 @@ import { useLocation, useNavigate } from 'react-router-native'
 import { Icon } from '#app/components/common/icon.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { Touchable } from '#app/components/common/touchable.jsx'
+import { useHardwareBack } from '#app/hooks/use-hardware-back.js'
 import { useOpenRecordPage } from '#app/hooks/use-open-record-page.js'
 import { paths } from '#app/paths.js'
 import { createThemedStyles } from '#app/styles/theme.js'
@@ -24,6 +25,8 @@ export function TabBar () {
   const navigate = useNavigate()
   const openRecordPage = useOpenRecordPage()
   const { pathname } = useLocation()
+  // Android's back button returns to Library before it leaves the app.
+  useHardwareBack(() => pathname !== paths.library && navigate(paths.library))
 
   function openTab (path) {
     if (path === pathname) return

@@ -1,6 +1,8 @@
-import { describe, expect, test } from '@jest/globals'
+import { describe, expect, jest, test } from '@jest/globals'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { BackHandler } from 'react-native'
 import { paths } from '#app/paths.js'
+import { selectPlayer } from '#app/store/player-slice.js'
 import { renderApp } from '#test/support/render-app.jsx'
 
 const pressButton = async name => fireEvent.press(await screen.findByRole('button', { name }))
@@ -122,5 +124,41 @@ describe('Settings', () => {
     await act(() => app.services.account.signOut())
     await waitFor(() => expect(app.services.store.getState().library.sessions).toEqual({}))
     expect(app.devices.mediaStore.listFilePaths()).toContain(session.audioPath)
+  })
+})
+
+describe('Storage', () => {
+  async function renderWithMaster () {
+    const app = await renderApp()
+    const { id: sessionId } = await app.addSession({ audioMs: 1000 })
+    const { id, renderedPath } = await act(() => app.services.mastering.createMaster({ sessionId, editId: null, targetLufs: -9, ceilingDb: -1 }))
+    await app.navigate(paths.storage)
+    return { app, master: { sessionId, kind: 'master', id }, renderedPath }
+  }
+
+  test('Free up removes a rendered file', async () => {
+    const { app, renderedPath } = await renderWithMaster()
+    await pressButton(/^Free up/)
+    await screen.findByText('Nothing to remove')
+    expect(app.devices.mediaStore.listFilePaths()).not.toContain(renderedPath)
+  })
+
+  test('Free up stops the playback of a Master', async () => {
+    const { app, master } = await renderWithMaster()
+    await act(() => app.services.player.playAsset(master))
+    await pressButton(/^Free up/)
+    await screen.findByText('Nothing to remove')
+    expect(selectPlayer(app.services.store.getState()).asset).toBeNull()
+  })
+})
+
+describe('Tabs', () => {
+  test("Android's back button returns from Settings to Library", async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener')
+    const app = await renderApp({ platform: 'android' })
+    await app.navigate(paths.settings)
+    const [, handleBack] = addListener.mock.lastCall
+    await act(async () => handleBack())
+    expect(app.getPath()).toBe(paths.library)
   })
 })
