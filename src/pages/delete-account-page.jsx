@@ -27,7 +27,7 @@ const KEEP_TEXTS = {
   confirmation: 'Your account and its data on our server will be gone for good. Your recordings stay on this phone.'
 }
 const ERASE_TEXTS = {
-  subtitle: 'Every set, edit, master and clip is erased. There is no other copy.',
+  subtitle: 'Every set, edit, master and clip is erased. We keep no copy.',
   confirmation: 'Your account, its data on our server and all its recordings on this phone will be gone for good.'
 }
 
