@@ -9,12 +9,12 @@ const FADE_IN_MS = 150
 const FADE_OUT_MS = 600
 
 /** A DJ marks after the moment, so a Mark's Clip reaches further back than that of a highlight, which is the moment itself. */
-const LEAD_SHARE = { mark: 2 / 3, highlight: 1 / 3 }
+const PRE_ROLL_FRACTION = { mark: 2 / 3, highlight: 1 / 3 }
 
 /** A range of `lengthMs` around a moment whose `source` is 'mark' or 'highlight', moved or shortened to fit the Session. */
 export function getClipRange ({ atMs, source, lengthMs = DEFAULT_CLIP_MS, durationMs }) {
   const fittedLengthMs = Math.min(lengthMs, durationMs)
-  const startMs = clampNumber(Math.round(atMs - lengthMs * LEAD_SHARE[source]), 0, durationMs - fittedLengthMs)
+  const startMs = clampNumber(Math.round(atMs - lengthMs * PRE_ROLL_FRACTION[source]), 0, durationMs - fittedLengthMs)
   return { startMs, endMs: startMs + fittedLengthMs }
 }
 

@@ -22,7 +22,7 @@ const MAX_PEAK_BELOW_CONTEXT_DB = 1
 const MIN_PEAK_PROMINENCE_DB = 3
 
 const MIN_SEPARATION_MS = 15000
-const CROWDING_PENALTY = 0.25
+const PROXIMITY_PENALTY = 0.25
 
 const getRatioDb = (amplitude, reference) => 20 * Math.log10(Math.max(amplitude, SILENT_AMPLITUDE) / Math.max(reference, SILENT_AMPLITUDE))
 
@@ -132,7 +132,7 @@ function findPeaks ({ mix }) {
 
 /** Drops a candidate right beside a better one, and lowers the score of one that is near, so that the best few cover the set. */
 function rankCandidates (candidates, durationS) {
-  const crowdingRadiusMs = durationS * 1000 / 12
+  const proximityRadiusMs = durationS * 1000 / 12
   const selectedTimesMs = []
   const highlights = []
   for (const { atS, kind, strength } of candidates) {
@@ -141,7 +141,7 @@ function rankCandidates (candidates, durationS) {
     const distanceMs = Math.min(atMs - (selectedTimesMs[nextIndex - 1] ?? -Infinity), (selectedTimesMs[nextIndex] ?? Infinity) - atMs)
     if (distanceMs < MIN_SEPARATION_MS) continue
     selectedTimesMs.splice(nextIndex, 0, atMs)
-    const score = strength * (1 - CROWDING_PENALTY * (1 - getFraction(distanceMs, 0, crowdingRadiusMs)))
+    const score = strength * (1 - PROXIMITY_PENALTY * (1 - getFraction(distanceMs, 0, proximityRadiusMs)))
     highlights.push({ atMs, score: Math.round(score * 1000) / 1000, kind })
   }
   return highlights.sort((first, second) => second.score - first.score || first.atMs - second.atMs)

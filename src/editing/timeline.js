@@ -34,26 +34,26 @@ function removeFrames (regions, { startFrame, endFrame }) {
 }
 
 /**
- * `removeFrames` with a crossfade that borrows audio from the removed range, so the length drops by exactly that range.
- * Beside an end or another Ramp there is no suitable audio to borrow, and the two sides fade to silence instead.
+ * `removeFrames` with a crossfade that extends both sides into the removed range, so the length drops by exactly that range.
+ * Beside an end or another Ramp there is no suitable audio to extend into, and the two sides fade to silence instead.
  */
 function removeFramesWithCrossfade (layers, { startFrame, endFrame }, frameCount) {
   const isBesideEnd = startFrame < DECLICK_FRAME_COUNT || endFrame + DECLICK_FRAME_COUNT > frameCount
-  const borrowedFrameCount = !isBesideEnd && isUnprocessedAround(layers, startFrame) && isUnprocessedAround(layers, endFrame) ? DECLICK_FRAME_COUNT : 0
-  const rampFrameCount = DECLICK_FRAME_COUNT + borrowedFrameCount
-  const outgoing = sliceRegions(layers, 0, startFrame + borrowedFrameCount)
-  const incoming = sliceRegions(layers, endFrame - borrowedFrameCount, Infinity, startFrame - borrowedFrameCount)
+  const extensionFrameCount = !isBesideEnd && isUnprocessedAround(layers, startFrame) && isUnprocessedAround(layers, endFrame) ? DECLICK_FRAME_COUNT : 0
+  const rampFrameCount = DECLICK_FRAME_COUNT + extensionFrameCount
+  const outgoing = sliceRegions(layers, 0, startFrame + extensionFrameCount)
+  const incoming = sliceRegions(layers, endFrame - extensionFrameCount, Infinity, startFrame - extensionFrameCount)
   addRamp(outgoing, { isRising: false, startFrame: startFrame - DECLICK_FRAME_COUNT, frameCount: rampFrameCount })
-  addRamp(incoming, { isRising: true, startFrame: startFrame - borrowedFrameCount, frameCount: rampFrameCount })
+  addRamp(incoming, { isRising: true, startFrame: startFrame - extensionFrameCount, frameCount: rampFrameCount })
   return outgoing.concat(incoming)
 }
 
 /** Removes `range` from `timeline`. `removeFromLayers` gets the Layers within 5 ms of it. */
 function removeRange (timeline, range, removeFromLayers = removeFrames) {
   const offsetFrames = range.startFrame - range.endFrame
-  const surroundings = { startFrame: range.startFrame - DECLICK_FRAME_COUNT, endFrame: range.endFrame + DECLICK_FRAME_COUNT, offsetFrames }
-  spliceRegions(timeline.parts, surroundings, parts => removeFrames(parts, range))
-  spliceRegions(timeline.layers, surroundings, layers => removeFromLayers(layers, range, timeline.frameCount))
+  const paddedRange = { startFrame: range.startFrame - DECLICK_FRAME_COUNT, endFrame: range.endFrame + DECLICK_FRAME_COUNT, offsetFrames }
+  spliceRegions(timeline.parts, paddedRange, parts => removeFrames(parts, range))
+  spliceRegions(timeline.layers, paddedRange, layers => removeFromLayers(layers, range, timeline.frameCount))
   timeline.frameCount += offsetFrames
 }
 

@@ -31,7 +31,7 @@ export function isTimeVisible ({ startMs, spanMs }, atMs) {
 }
 
 /** The Viewport that shows a range with a margin on both sides. */
-export function frameRange ({ startMs, endMs }, durationMs) {
+export function fitViewportToRange ({ startMs, endMs }, durationMs) {
   return anchorViewport({ anchorMs: (startMs + endMs) / 2, anchorFraction: 0.5, spanMs: (endMs - startMs) * (1 + 2 * RANGE_MARGIN) }, durationMs)
 }
 

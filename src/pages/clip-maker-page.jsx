@@ -64,10 +64,10 @@ function ClipMaker ({ session, initialMoment }) {
     [sessionId, frameCount, range]
   )
   const playback = useTimelinePlayback({ timeline: clipTimeline, offsetMs: range.startMs })
-  const cueClipStart = useEffectEvent(() => playback.seekTo(range.startMs))
-  useEffect(() => { cueClipStart() }, [range.startMs])
+  const seekToClipStart = useEffectEvent(() => playback.seekTo(range.startMs))
+  useEffect(() => { seekToClipStart() }, [range.startMs])
 
-  function frameMoment (nextMoment, nextLengthMs) {
+  function selectMoment (nextMoment, nextLengthMs) {
     const nextRange = getClipRange({ ...nextMoment, lengthMs: nextLengthMs, durationMs })
     setMoment(nextMoment)
     setRange(nextRange)
@@ -89,7 +89,7 @@ function ClipMaker ({ session, initialMoment }) {
 
   return (
     <Page title='Clip' onExit={title.trim() && !isRendering ? () => setIsConfirmingExit(true) : goBack} footer={footer}>
-      <MomentPicker session={session} moment={moment} onChange={nextMoment => frameMoment(nextMoment, lengthMs)} />
+      <MomentPicker session={session} moment={moment} onChange={nextMoment => selectMoment(nextMoment, lengthMs)} />
       <Panel>
         <RangeEditor
           ref={rangeEditor}
@@ -106,7 +106,7 @@ function ClipMaker ({ session, initialMoment }) {
           label='Length'
           options={LENGTH_CHOICES_S.map(seconds => ({ value: seconds * 1000, label: `${seconds} s`, isDisabled: seconds * 1000 > durationMs }))}
           value={lengthMs}
-          onChange={nextLengthMs => frameMoment(moment, nextLengthMs)}
+          onChange={nextLengthMs => selectMoment(moment, nextLengthMs)}
         />
         <TransportRow playback={playback} subject='clip' caption='5 s to 3 min, with short fades.' />
       </Panel>

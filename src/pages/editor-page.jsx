@@ -62,15 +62,15 @@ function Editor ({ session, editId, record }) {
   const [openSheet, setOpenSheet] = useState(null)
 
   // A selection means nothing in the Timeline after an Operation, so everything is selected again.
-  const [choice, setChoice] = useState(null)
-  const selection = choice?.timeline === timeline ? choice.selection : { startMs: 0, endMs: durationMs }
+  const [storedSelection, setStoredSelection] = useState(null)
+  const selection = storedSelection?.timeline === timeline ? storedSelection.selection : { startMs: 0, endMs: durationMs }
 
-  const cueLastOperation = useEffectEvent(() => {
+  const seekToLastOperation = useEffectEvent(() => {
     const atMs = lastOperation ? getAuditionStartMs({ operation: lastOperation, durationMs }) : 0
     playback.seekTo(atMs)
     rangeEditor.current.revealTime(atMs)
   })
-  useEffect(() => { cueLastOperation() }, [timeline])
+  useEffect(() => { seekToLastOperation() }, [timeline])
 
   const operation = useAction(operation => editor.applyOperations(draftKey, [operation]))
   const undo = useAction(() => editor.undoChange(draftKey))
@@ -122,7 +122,7 @@ function Editor ({ session, editId, record }) {
         <Figure label='Removed' value={formatDuration(draft.removedMs)} />
         <Figure label='Parts' value={draft.partCount} />
       </Row>
-      <RangeEditor ref={rangeEditor} {...{ timeline, selection, playback }} marks={draft.marks} height={waveformHeight} onSelect={selection => setChoice({ timeline, selection })} />
+      <RangeEditor ref={rangeEditor} {...{ timeline, selection, playback }} marks={draft.marks} height={waveformHeight} onSelect={selection => setStoredSelection({ timeline, selection })} />
       <EditTools isEverythingSelected={isWholeSelection(selection, durationMs)} onChoose={applyTool} />
       <TransportRow playback={playback} subject='edit' caption={caption} hasButton={!isPlayButtonInFooter} onToggle={togglePlayback} />
       {openSheet === 'join' && <JoinSheet session={session} timeline={timeline} onJoin={applyJoin} onClose={() => setOpenSheet(null)} />}

@@ -9,7 +9,7 @@ import { IconButton } from '#app/components/common/icon-button.jsx'
 import { Column, Row } from '#app/components/common/stack.jsx'
 import { Text } from '#app/components/common/text.jsx'
 import { jumpEdge, stepEdge } from '#app/editing/selection.js'
-import { MIN_SPAN_MS, anchorViewport, frameRange, getStepMs, isTimeVisible } from '#app/editing/viewport.js'
+import { MIN_SPAN_MS, anchorViewport, fitViewportToRange, getStepMs, isTimeVisible } from '#app/editing/viewport.js'
 import { useLayoutWidth } from '#app/hooks/use-layout-width.js'
 import { useObservableSharedValue } from '#app/hooks/use-observable.js'
 import { SPACE } from '#app/styles/tokens.js'
@@ -34,7 +34,7 @@ export function RangeEditor ({ ref, timeline, marks, selection, minLengthMs = 10
   const [view, drawnViewport] = useViewport({ durationMs, initialRange: selection })
   const playheadMs = useObservableSharedValue(playback.positionMs)
 
-  const showRange = range => view.setViewport(frameRange(range, durationMs))
+  const showRange = range => view.setViewport(fitViewportToRange(range, durationMs))
 
   function revealTime (atMs) {
     const viewport = view.getViewport()

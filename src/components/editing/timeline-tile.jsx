@@ -13,6 +13,8 @@ import { SPACE } from '#app/styles/tokens.js'
 import { convertTimeToX } from './timeline-geometry.js'
 import { useTimelineWaveform } from './use-timeline-waveform.js'
 
+const SPLICE_WIDTH = 6
+
 /** The waveform, Marks and splices around the visible range. They are drawn once, and then only moved and stretched. */
 export const TimelineTile = memo(function TimelineTile ({ timeline, marks, durationMs, view, drawnViewport, width, height }) {
   const styles = useStyles()
@@ -34,9 +36,11 @@ function TileContent ({ tile, timeline, marks, view: { startMs, spanMs }, width,
   const styles = useStyles()
   const tileStartMs = tile.startMs
   const tileSpanMs = tile.endMs - tileStartMs
-  const spliceFractions = listSegments(timeline).slice(1)
-    .map(segment => (convertFramesToMs(segment.startFrame) - tileStartMs) / tileSpanMs)
-    .filter(fraction => fraction > 0 && fraction < 1)
+  const spliceXs = listSegments(timeline).slice(1)
+    .map(segment => (convertFramesToMs(segment.startFrame) - tileStartMs) / tileSpanMs * tileWidth)
+    .filter(x => x > 0 && x < tileWidth)
+    // Splices that would cover each other share one view, which bounds the view count of a long edit.
+    .filter((x, index, xs) => index === 0 || Math.floor(x / SPLICE_WIDTH) > Math.floor(xs[index - 1] / SPLICE_WIDTH))
 
   const transform = useAnimatedStyle(() => {
     const centerX = convertTimeToX({ atMs: tileStartMs + tileSpanMs / 2, startMs: startMs.get(), spanMs: spanMs.get(), width })
@@ -46,7 +50,7 @@ function TileContent ({ tile, timeline, marks, view: { startMs, spanMs }, width,
   return (
     <Animated.View style={[styles.tile, { width: tileWidth }, transform]}>
       <Waveform waveform={tile.waveform} barCount={tile.barCount} height={height} />
-      {spliceFractions.map(fraction => <View key={fraction} style={[styles.splice, { left: `${100 * fraction}%` }]} />)}
+      {spliceXs.map(x => <View key={x} style={[styles.splice, { left: x - SPLICE_WIDTH / 2 }]} />)}
       <View style={styles.flags}><MarkFlags marks={marks} startMs={tileStartMs} durationMs={tileSpanMs} /></View>
     </Animated.View>
   )
@@ -56,6 +60,6 @@ const useStyles = createThemedStyles(colors => ({
   placeholder: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.xxl },
   message: { textAlign: 'center' },
   tile: { position: 'absolute', height: '100%' },
-  splice: { position: 'absolute', width: 6, height: '100%', marginLeft: -3, borderLeftWidth: 2, borderRightWidth: 2, borderColor: colors.surface, backgroundColor: colors.warning },
+  splice: { position: 'absolute', width: SPLICE_WIDTH, height: '100%', borderLeftWidth: 2, borderRightWidth: 2, borderColor: colors.surface, backgroundColor: colors.warning },
   flags: { position: 'absolute', width: '100%' }
 }))

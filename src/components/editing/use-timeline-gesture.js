@@ -6,7 +6,7 @@ import { moveEdge } from '#app/editing/selection.js'
 import { anchorViewport, clampViewport, getStepMs } from '#app/editing/viewport.js'
 import { HANDLE_SIZE, getHandleX } from './timeline-geometry.js'
 
-const HANDLE_REACH = 26
+const HANDLE_HIT_MARGIN = 26
 
 /** The handle under a touch, as `{ edge, selection, atMs }` at the start of its drag, or null. */
 function findHandle ({ x, y, selection, viewport, width, height }) {
@@ -15,7 +15,7 @@ function findHandle ({ x, y, selection, viewport, width, height }) {
   const end = getHandleX({ selection, edge: 'endMs', ...viewport, width })
   const isStartNearer = start.x === end.x ? x < start.x : Math.abs(x - start.x) < Math.abs(x - end.x)
   const handle = isStartNearer ? start : end
-  if (Math.abs(x - handle.x) > HANDLE_REACH || Math.abs(y - height / 2) > HANDLE_SIZE.height / 2 + HANDLE_REACH) return null
+  if (Math.abs(x - handle.x) > HANDLE_HIT_MARGIN || Math.abs(y - height / 2) > HANDLE_SIZE.height / 2 + HANDLE_HIT_MARGIN) return null
 
   const edge = isStartNearer ? 'startMs' : 'endMs'
   const visibleRange = { startMs: Math.round(viewport.startMs), endMs: Math.round(viewport.startMs + viewport.spanMs) }

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react'
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { clampViewport, frameRange } from '#app/editing/viewport.js'
+import { clampViewport, fitViewportToRange } from '#app/editing/viewport.js'
 
 const MAX_PINCH_STRETCH = 1.3
 
@@ -16,7 +16,7 @@ function isRedrawNeeded ({ viewport, drawnViewport, isPinching }) {
  * `drawnViewport` follows in coarse steps, and tells React which range to draw next.
  */
 export function useViewport ({ durationMs, initialRange }) {
-  const [drawnViewport, setDrawnViewport] = useState(() => frameRange(initialRange, durationMs))
+  const [drawnViewport, setDrawnViewport] = useState(() => fitViewportToRange(initialRange, durationMs))
   const startMs = useSharedValue(drawnViewport.startMs)
   const spanMs = useSharedValue(drawnViewport.spanMs)
   const isPinching = useSharedValue(false)

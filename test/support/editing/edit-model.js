@@ -32,11 +32,11 @@ function crossfadeFrames (first, second, { rampFrameCount, overlapFrameCount, ge
 function cutFrames (frames, startIndex, endIndex) {
   const isUnprocessedAround = index => index >= DECLICK_FRAME_COUNT && index + DECLICK_FRAME_COUNT <= frames.length &&
     frames.slice(index - DECLICK_FRAME_COUNT, index + DECLICK_FRAME_COUNT).every(frame => !frame.isRamped)
-  const borrowedCount = isUnprocessedAround(startIndex) && isUnprocessedAround(endIndex) ? DECLICK_FRAME_COUNT : 0
+  const extensionFrameCount = isUnprocessedAround(startIndex) && isUnprocessedAround(endIndex) ? DECLICK_FRAME_COUNT : 0
   const keptFrames = [...frames.slice(0, startIndex), ...frames.slice(endIndex)]
-  return crossfadeFrames(frames.slice(0, startIndex + borrowedCount), frames.slice(endIndex - borrowedCount), {
-    rampFrameCount: DECLICK_FRAME_COUNT + borrowedCount,
-    overlapFrameCount: 2 * borrowedCount
+  return crossfadeFrames(frames.slice(0, startIndex + extensionFrameCount), frames.slice(endIndex - extensionFrameCount), {
+    rampFrameCount: DECLICK_FRAME_COUNT + extensionFrameCount,
+    overlapFrameCount: 2 * extensionFrameCount
   }).map((frame, index) => ({ ...frame, origins: keptFrames[index].origins }))
 }
 
