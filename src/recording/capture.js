@@ -12,22 +12,23 @@ const ALERT_CHECK_INTERVAL_MS = 500
  * Moves audio from the input to `writer` for one Session, and raises alerts on the way.
  * It calls `onEnd(reason)` when it cannot go on; the owner then calls `finish`.
  */
-export function startCapture ({ store, clock, inputMonitor, spaceEstimator, writer, onAudio, onProgress, onAlert, onEnd }) {
+export function startCapture ({ store, clock, inputMonitor, spaceEstimator, writer, reclaimSpace, onAudio, onProgress, onAlert, onEnd }) {
   const health = createInputHealth({ startMs: clock.getMonotonicMs() })
   const queue = createWriteQueue({ writer, onWritten: reportProgress, onOverflow: () => onEnd('write-failed') })
   let receivedFrameCount = 0
   let nextSpaceCheckMs = SPACE_CHECK_INTERVAL_MS
   let cancelAlertCheck = clock.schedule(pollAlerts, ALERT_CHECK_INTERVAL_MS)
+  let lastPollMs = clock.getMonotonicMs()
 
   function reportProgress () {
     onProgress({ elapsedMs: convertFramesToMs(receivedFrameCount), savedMs: convertFramesToMs(writer.frameCount) })
   }
 
-  function updateAlerts () {
+  function updateAlerts (monotonicMs) {
     const state = store.getState()
     const alerts = [
       queue.isBehind() && 'slow-storage',
-      ...health.listAlerts(clock.getMonotonicMs()),
+      ...health.listAlerts(monotonicMs),
       selectIsSpaceLow(state) && 'low-space'
     ].filter(Boolean)
     const previousAlerts = selectAlerts(state)
@@ -39,25 +40,33 @@ export function startCapture ({ store, clock, inputMonitor, spaceEstimator, writ
   // The one timer of a recording. It exists because a stalled input delivers no chunk to react to.
   function pollAlerts () {
     cancelAlertCheck = clock.schedule(pollAlerts, ALERT_CHECK_INTERVAL_MS)
-    updateAlerts()
+    const monotonicMs = clock.getMonotonicMs()
+    // A late timer means that the JavaScript thread was blocked, so chunks may be queued behind this call.
+    const isLate = monotonicMs - lastPollMs > 2 * ALERT_CHECK_INTERVAL_MS
+    lastPollMs = monotonicMs
+    if (!isLate) updateAlerts(monotonicMs)
   }
+
+  const hasSpace = async () => (await spaceEstimator.measureRemainingMs() ?? Infinity) > SPACE_CHECK_INTERVAL_MS
 
   async function checkSpace () {
     nextSpaceCheckMs += SPACE_CHECK_INTERVAL_MS
-    const remainingMs = await spaceEstimator.measureRemainingMs() ?? Infinity
-    if (remainingMs <= SPACE_CHECK_INTERVAL_MS) onEnd('storage-full')
+    if (await hasSpace()) return
+    await reclaimSpace()
+    if (!await hasSpace()) onEnd('storage-full')
   }
 
   function handleChunk ({ left, right, levels, monotonicMs }) {
     const bytes = packFrames(left, right)
     const startFrame = receivedFrameCount
     receivedFrameCount += left.length
+    // The write comes first, because the calls after it reach the store's and the pages' listeners, which can throw.
+    queue.push(bytes)
+    onAudio({ bytes, startFrame, monotonicMs })
     health.addChunk({ frameCount: left.length, levels, monotonicMs })
     if (convertFramesToMs(receivedFrameCount) >= nextSpaceCheckMs) checkSpace()
-    updateAlerts()
-    queue.push(bytes)
+    updateAlerts(monotonicMs)
     reportProgress()
-    onAudio({ bytes, startFrame, monotonicMs })
   }
 
   const unsubscribeFromChunks = inputMonitor.chunks.subscribe(handleChunk)

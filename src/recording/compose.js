@@ -12,7 +12,7 @@ export function composeRecording ({
 }) {
   const inputMonitor = createInputMonitor({ store, clock, audioInput })
   const spaceEstimator = createSpaceEstimator({ store, mediaStore })
-  const recorder = createRecorder({ store, clock, mediaStore, library, notices, player, inputMonitor, spaceEstimator, keepAwake, haptics, backgroundService })
+  const recorder = createRecorder({ store, clock, mediaStore, library, tasks, notices, player, inputMonitor, spaceEstimator, keepAwake, haptics, backgroundService })
 
   return {
     recovery: createRecovery({ clock, mediaStore, library, tasks, analyses, recorder }),

@@ -87,7 +87,11 @@ export function createInputMonitor ({ store, clock, audioInput }) {
   const isStreamCurrent = () => !stream.isEnded && stream.firstChannel === getFirstChannel(getSettings(), getInput().device)
 
   async function applyNeededState () {
-    if (selectIsRecording(store.getState())) return
+    if (selectIsRecording(store.getState())) {
+      // Playback that began during Start has closed the stream, and no chunk will come.
+      if (!stream) losses.emit('input-failed')
+      return
+    }
     try {
       if (stream && !(isInputNeeded() && isStreamCurrent())) await closeStream()
       if (!isInputNeeded()) publishInput({ status: 'closed' })

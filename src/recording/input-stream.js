@@ -1,7 +1,11 @@
 import pLimit from 'p-limit'
+import { convertFramesToMs } from '#app/audio/format.js'
+import { CHUNK_FRAMES } from './audio-input.js'
+import { callIsolated } from './call-isolated.js'
 
-// 30 s of audio. It bounds memory when the system stops answering route checks.
-const MAX_UNCONFIRMED_CHUNKS = 300
+const CHUNK_MS = convertFramesToMs(CHUNK_FRAMES)
+// It bounds memory when the system stops answering route checks.
+const ROUTE_CHECK_TIMEOUT_MS = 30_000
 
 /**
  * Opens the input and passes on only audio that came from `device`. Each chunk is held until a route check that
@@ -16,6 +20,8 @@ export async function openInputStream ({ audioInput, clock, device, firstChannel
   let expectedDevice = device
   let queuedCheck = null
   let isEnded = false
+  let unansweredMs = 0
+  let lastArrivalMs = clock.getMonotonicMs()
 
   function endStream (reason) {
     if (isEnded) return
@@ -35,13 +41,15 @@ export async function openInputStream ({ audioInput, clock, device, firstChannel
       return
     }
     if (isEnded) return
+    unansweredMs = 0
 
     const lossReason = findLossReason(expectedDevice, currentDevice)
     if (lossReason) return endStream(lossReason)
 
     const chunks = unconfirmedChunks.splice(0, chunkCount)
-    if (currentDevice.sampleRate === expectedDevice.sampleRate) {
-      for (const chunk of chunks) onChunk(chunk)
+    // Android reports no rate while the library reopens its stream, for example when a Bluetooth device connects.
+    if (currentDevice.sampleRate === null || currentDevice.sampleRate === expectedDevice.sampleRate) {
+      for (const chunk of chunks) callIsolated(onChunk, chunk)
     } else {
       expectedDevice = currentDevice
       onSampleRateChange(currentDevice)
@@ -56,8 +64,12 @@ export async function openInputStream ({ audioInput, clock, device, firstChannel
 
   function queueChunk ({ left, right }) {
     if (isEnded) return
-    unconfirmedChunks.push({ left, right, monotonicMs: clock.getMonotonicMs() })
-    if (unconfirmedChunks.length > MAX_UNCONFIRMED_CHUNKS) endStream('input-failed')
+    const monotonicMs = clock.getMonotonicMs()
+    unconfirmedChunks.push({ left, right, monotonicMs })
+    // After a blocked JavaScript thread, the answer is queued behind a burst of chunks. Neither the block nor the burst counts.
+    unansweredMs += Math.min(monotonicMs - lastArrivalMs, 2 * CHUNK_MS)
+    lastArrivalMs = monotonicMs
+    if (unansweredMs > ROUTE_CHECK_TIMEOUT_MS) endStream('input-failed')
     else checkDevice()
   }
 

@@ -5,6 +5,8 @@ import { UserError } from '#app/common/errors.js'
 import { createObservable } from '#app/common/observable.js'
 import { captureEnded, endingAcknowledged, interruptionFound, recordingEnded, recordingStarted, selectInput } from '#app/store/recording-slice.js'
 import { selectSettings } from '#app/store/settings-slice.js'
+import { selectTasks } from '#app/store/tasks-slice.js'
+import { callIsolated } from './call-isolated.js'
 import { startCapture } from './capture.js'
 import { closeSession, createDefaultTitle, createNextPartTitle, describeLength } from './recorded-session.js'
 import { assertCanStart, selectStartBlocker } from './start-blocker.js'
@@ -14,7 +16,7 @@ const SIGNAL_WAIT_STEP_MS = 100
 const SIGNAL_WAIT_TIMEOUT_MS = 2000
 
 /** Starts and ends recordings, and keeps each one's Session record true to its audio file. */
-export function createRecorder ({ store, clock, mediaStore, library, notices, player, inputMonitor, spaceEstimator, keepAwake, haptics, backgroundService }) {
+export function createRecorder ({ store, clock, mediaStore, library, tasks, notices, player, inputMonitor, spaceEstimator, keepAwake, haptics, backgroundService }) {
   const events = createEmitter()
   const progress = createObservable(NO_PROGRESS)
   let startingPromise = null
@@ -47,6 +49,14 @@ export function createRecorder ({ store, clock, mediaStore, library, notices, pl
     }
   }
 
+  /** A render or an import can be repeated and a set cannot, so their temporary files go first when space runs out. */
+  async function cancelTasks () {
+    const runningTasks = selectTasks(store.getState())
+    if (runningTasks.length === 0) return
+    notices.emit({ tone: 'error', message: 'Space is running out. Other work was cancelled to protect the recording.' })
+    await Promise.all(runningTasks.map(task => tasks.cancel(task.id)))
+  }
+
   async function beginRecording (previousSession) {
     await spaceEstimator.measureRemainingMs()
     assertCanStart(store.getState())
@@ -64,6 +74,7 @@ export function createRecorder ({ store, clock, mediaStore, library, notices, pl
       inputMonitor,
       spaceEstimator,
       writer,
+      reclaimSpace: cancelTasks,
       onAudio: audio => events.emit({ type: 'audio', sessionId, ...audio }),
       onProgress: progress.set,
       onAlert: () => haptics.trigger('notificationWarning'),
@@ -79,17 +90,22 @@ export function createRecorder ({ store, clock, mediaStore, library, notices, pl
     return sessionId
   }
 
-  /** Opens the input when no page holds it, and gives it time to deliver a signal. */
-  async function beginAfterOpeningInput (previousSession) {
+  /** An input that no page was holding needs time to open and deliver a signal. */
+  async function beginAfterSignal (previousSession) {
     await player.pause()
+    await inputMonitor.refresh()
+    const isWarmingUp = () => ['opening', 'no-signal', 'input-unavailable'].includes(selectStartBlocker(store.getState()))
+    for (let waitedMs = 0; waitedMs < SIGNAL_WAIT_TIMEOUT_MS && isWarmingUp(); waitedMs += SIGNAL_WAIT_STEP_MS) {
+      await waitForDelay({ clock, delayMs: SIGNAL_WAIT_STEP_MS })
+    }
+    return beginRecording(previousSession)
+  }
+
+  /** The page's own hold ends when the user locks the phone or leaves right after tapping Start. */
+  async function beginWithInputHeld (begin) {
     const releaseInput = inputMonitor.hold()
     try {
-      await inputMonitor.refresh()
-      const isWarmingUp = () => ['opening', 'no-signal', 'input-unavailable'].includes(selectStartBlocker(store.getState()))
-      for (let waitedMs = 0; waitedMs < SIGNAL_WAIT_TIMEOUT_MS && isWarmingUp(); waitedMs += SIGNAL_WAIT_STEP_MS) {
-        await waitForDelay({ clock, delayMs: SIGNAL_WAIT_STEP_MS })
-      }
-      return await beginRecording(previousSession)
+      return await begin()
     } finally {
       releaseInput()
     }
@@ -98,7 +114,7 @@ export function createRecorder ({ store, clock, mediaStore, library, notices, pl
   /** A second tap on Start joins the first. */
   async function startOnce (begin) {
     if (recording) throw new UserError('A recording is already running.', { code: 'already-recording' })
-    startingPromise ??= begin().finally(() => { startingPromise = null })
+    startingPromise ??= beginWithInputHeld(begin).finally(() => { startingPromise = null })
     return startingPromise
   }
 
@@ -144,7 +160,7 @@ export function createRecorder ({ store, clock, mediaStore, library, notices, pl
     /** Resolves to the id of the new Session. The input must be held. Rejects with the start blocker as a UserError. */
     start: () => startOnce(() => beginRecording(null)),
     /** Starts the next part of a set that ended early. */
-    continueSession: sessionId => startOnce(() => beginAfterOpeningInput(library.getSession(sessionId))),
+    continueSession: sessionId => startOnce(() => beginAfterSignal(library.getSession(sessionId))),
     stop,
     /** Presents a Session that a kill cut short as if it had ended just now. */
     reportInterruption ({ id, durationMs }) {
@@ -159,14 +175,5 @@ export function createRecorder ({ store, clock, mediaStore, library, notices, pl
       await startingPromise?.catch(() => {})
       await stop()
     }
-  }
-}
-
-// A failure in filming or streaming must not reach the recording.
-async function callIsolated (listener, event) {
-  try {
-    await listener(event)
-  } catch (error) {
-    console.error(`A recorder listener failed on the "${event.type}" event`, error)
   }
 }

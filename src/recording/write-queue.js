@@ -1,9 +1,10 @@
+import { concatBytes } from '@noble/hashes/utils.js'
 import { BYTES_PER_SECOND } from '#app/audio/format.js'
-import { concatenateBytes } from '#app/audio/pcm.js'
 
 // A kill loses the queue, so it is written often enough to keep that loss well under one second.
 const MIN_WRITE_BYTES = 0.3 * BYTES_PER_SECOND
-const MAX_WRITE_BYTES = BYTES_PER_SECOND
+// During a render, each file call waits for one step of that render. Larger writes then let the queue catch up.
+const MAX_WRITE_BYTES = 5 * BYTES_PER_SECOND
 const HEADER_INTERVAL_BYTES = 10 * BYTES_PER_SECOND
 const BACKLOG_ALERT_BYTES = 3 * BYTES_PER_SECOND
 const MAX_BACKLOG_BYTES = 60 * BYTES_PER_SECOND
@@ -20,12 +21,11 @@ export function createWriteQueue ({ writer, onWritten, onOverflow }) {
   let isOverflowed = false
 
   async function writeBatch () {
-    let bytes = chunks[0]
-    let chunkCount = 1
-    while (chunkCount < chunks.length && bytes.length < MAX_WRITE_BYTES) bytes = concatenateBytes(bytes, chunks[chunkCount++])
+    const batch = chunks.slice(0, Math.ceil(MAX_WRITE_BYTES / chunks[0].length))
+    const bytes = concatBytes(...batch)
 
     await writer.append(bytes)
-    chunks.splice(0, chunkCount)
+    chunks.splice(0, batch.length)
     backlogBytes -= bytes.length
     bytesSinceHeader += bytes.length
     if (bytesSinceHeader >= HEADER_INTERVAL_BYTES) {

@@ -43,7 +43,7 @@ export const recordingSlice = createSlice({
     },
     recordingStarted: (state, { payload: sessionId }) => ({ ...state, sessionId, endedSessionId: null, isShakeAvailable: true }),
     alertsChanged (state, { payload }) {
-      state.alerts = payload
+      if (!state.isSaving) state.alerts = payload
     },
     motionSensorFailed (state) {
       state.isShakeAvailable = false
