@@ -67,6 +67,11 @@ test('android: a silenced capture ends the Session as a call', async () => {
   assert.deepEqual(await recordOnPhone('android', phone => phone.changeInput({ isInterrupted: true })), { endReason: 'phone-call', durationMs: 1000 })
 })
 
+test('android: a sample rate that becomes unknown is not a format change', async () => {
+  const hideSampleRate = phone => phone.changeInput({ activeSampleRate: 0, sampleRates: [] })
+  assert.deepEqual(await recordOnPhone('android', hideSampleRate), { endReason: 'stopped', durationMs: 2000 })
+})
+
 test('android: a capture that is routed to the microphone never counts as the mixer', async () => {
   const { select } = await launchOnPhone('android', { isRouted: false })
   assert.equal(select(selectStartBlocker), 'input-unavailable')
@@ -123,6 +128,11 @@ test('the patched iOS recorder reads the key that the bridge writes', () => {
 test('the patched Android notification has no Pause action', () => {
   const path = 'node_modules/react-native-audio-api/android/src/main/java/com/swmansion/audioapi/system/notification/RecordingNotification.kt'
   assert.doesNotMatch(readSource(path), /pauseActionTitle \?: "Pause"/)
+})
+
+test('the patched Android recorder requests a stereo stream', () => {
+  const path = 'node_modules/react-native-audio-api/android/src/main/cpp/audioapi/android/core/AndroidAudioRecorder.cpp'
+  assert.match(readSource(path), /setChannelCount\(2\)/)
 })
 
 test('the patched react-native-sensors build does not use jcenter', () => {
