@@ -25,7 +25,7 @@ export function ContinueRecordingBanner ({ session }) {
 
   if (!hasEndedEarly(session)) return null
   const { title, advice } = END_REASONS[session.endReason]
-  const savedText = `Everything up to ${formatDuration(session.durationMs)} is saved.`
+  const savedText = session.durationMs === 0 ? 'This session holds no audio.' : `Everything up to ${formatDuration(session.durationMs)} is saved.`
   if (!canContinue) return <Banner title={title} message={savedText} />
 
   const action = { variant: 'primary', icon: CircleDot, label: 'Continue recording', isBusy: continueSession.isPending, onPress: continueSession.run }

@@ -1,4 +1,5 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot'
+import { useEffect } from 'react'
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
 import { Button } from '#app/components/common/button.jsx'
@@ -16,11 +17,17 @@ import { useHeldInput } from './use-held-input.js'
 
 /** Takes the place of a recording that ended by itself, and keeps the way back into the set one tap away. */
 export function StoppedRecording ({ session }) {
-  const { recorder } = useServices()
+  const { recorder, keepAwake } = useServices()
   const navigate = useNavigate()
   const blocker = useSelector(selectStartBlocker)
   const continueSession = useContinueSession(session, { replace: true })
   useHeldInput()
+
+  // Nobody touches the phone during a set, so it would lock before the DJ sees that the recording has ended.
+  useEffect(() => {
+    keepAwake.activate()
+    return keepAwake.deactivate
+  }, [keepAwake])
 
   const controls = (
     <>

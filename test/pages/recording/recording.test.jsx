@@ -139,6 +139,15 @@ describe('Recording', () => {
     expect(screen.getByText('Recording stopped')).toBeOnTheScreen()
   })
 
+  test('the screen stays on after an unplug until the user leaves the page', async () => {
+    const app = await startRecording()
+    app.devices.audioInput.unplug()
+    await app.advanceClock(1000)
+    expect(app.devices.keepAwake.isActive).toBe(true)
+    await pressButton('Open Library')
+    expect(app.devices.keepAwake.isActive).toBe(false)
+  })
+
   test('one tap continues in a new Session after a replug', async () => {
     const app = await startRecording()
     app.devices.audioInput.unplug()
