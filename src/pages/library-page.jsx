@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import Search from 'lucide-react-native/icons/search'
 import X from 'lucide-react-native/icons/x'
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useMemo, useRef, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { useSelector } from 'react-redux'
 import { useNavigate } from 'react-router-native'
@@ -17,6 +17,8 @@ import { Page } from '#app/components/layout/page.jsx'
 import { EmptyLibrary } from '#app/components/library/empty-library.jsx'
 import { SessionRow } from '#app/components/library/session-row.jsx'
 import { ImportButton } from '#app/components/media/import-button.jsx'
+import { useObservable } from '#app/hooks/use-observable.js'
+import { useServices } from '#app/hooks/use-services.js'
 import { searchSessions } from '#app/library/search.js'
 import { paths } from '#app/paths.js'
 import { selectFinishedSessions, selectUnreadableCount } from '#app/store/library-slice.js'
@@ -53,10 +55,18 @@ function LibraryStatus () {
 
 function SessionList ({ sessions }) {
   const navigate = useNavigate()
-  const [query, setQuery] = useState('')
+  const { libraryView } = useServices()
+  const list = useRef(null)
+  const query = useObservable(libraryView, view => view.query)
+  const [initialIndex] = useState(libraryView.get().firstVisibleIndex)
   const matches = useMemo(() => searchSessions(sessions, query), [sessions, query])
   const openSession = useCallback(session => navigate(paths.session(session.id)), [navigate])
   const renderRow = useCallback(({ item }) => <SessionRow session={item} query={query} onOpen={openSession} />, [query, openSession])
+
+  function setQuery (nextQuery) {
+    libraryView.set({ query: nextQuery, firstVisibleIndex: 0 })
+    list.current.scrollToTop()
+  }
 
   return (
     <>
@@ -75,7 +85,10 @@ function SessionList ({ sessions }) {
         {query !== '' && <IconButton icon={X} label='Clear search' onPress={() => setQuery('')} />}
       </TextField>
       <FlashList
+        ref={list}
         data={matches}
+        initialScrollIndex={initialIndex > 0 && initialIndex < matches.length ? initialIndex : undefined}
+        onScroll={() => libraryView.set({ query, firstVisibleIndex: list.current.getFirstVisibleIndex() })}
         renderItem={renderRow}
         keyExtractor={getSessionId}
         keyboardShouldPersistTaps='handled'

@@ -31,6 +31,15 @@ describe('Library', () => {
     expect(screen.queryByText('Rooftop')).toBeNull()
   })
 
+  test('the search is still there after a visit to a Session', async () => {
+    const app = await renderApp()
+    await app.addSession({ title: 'Radio' })
+    fireEvent.changeText(screen.getByLabelText('Search sets and tracks'), 'rad')
+    await pressButton(/^Radio, /)
+    await pressButton('Back')
+    expect(await screen.findByLabelText('Search sets and tracks')).toHaveDisplayValue('rad')
+  })
+
   test('rename changes the row', async () => {
     const app = await renderApp()
     await app.addSession({ title: 'Old' })
