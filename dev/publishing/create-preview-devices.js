@@ -14,6 +14,6 @@ export function createPublishingPreviewDevices ({ ports }) {
     publisherScript,
     liveOutputScript,
     createPublisher: dependencies => publisherScript.wrapPublisher(createPublisher(dependencies)),
-    createLiveOutput: dependencies => liveOutputScript.wrapLiveOutput(createLiveOutput(dependencies))
+    createLiveOutput: dependencies => liveOutputScript.wrapLiveOutput(createLiveOutput({ ...dependencies, rootCertificates: [] }))
   }
 }

@@ -63,6 +63,6 @@ export function openStreamConnection ({ encoder, ingest }) {
     writeQueuedAudio()
   }
 
-  // The error holds FFmpeg's log with the stream key, so it goes no further.
+  // A server can repeat the stream key in its refusal, which FFmpeg's log quotes, so the error goes no further.
   return { addAudio, getHealth, end, abort: () => abortController.abort(), closed: stream.finished.then(() => {}, () => {}) }
 }

@@ -27,10 +27,11 @@ const CHUNK_TIMEOUT_MS = 300e3
  */
 
 /**
- * OAuth 2 and resumable uploads through the functions. `encodeRequestBody` turns a chunk into what `fetch` sends most cheaply.
+ * OAuth 2 and resumable uploads through the functions.
+ * `runWithRequestBody(bytes, send)` calls `send(body)` with the chunk in the form that the platform's `fetch` sends most cheaply.
  * @returns {Publisher}
  */
-export function createPublisher ({ api, secureStore, signInPrompt, mediaStore, encodeRequestBody = bytes => bytes }) {
+export function createPublisher ({ api, secureStore, signInPrompt, mediaStore, runWithRequestBody = (bytes, send) => send(bytes) }) {
   const tokens = createServiceTokens({
     secureStore,
     requestRefresh: ({ connection, refreshToken }) => callFunction('refreshServiceTokens', { body: { serviceId: connection.service, refreshToken } })
@@ -82,12 +83,9 @@ export function createPublisher ({ api, secureStore, signInPrompt, mediaStore, e
     let position = await callService('openUpload', { connection, signal, uploadId, sizeBytes: file.sizeBytes, fileVersion: file.version, metadata })
     while (!position.isComplete) {
       await onProgress(position.offset / file.sizeBytes)
-      position = await callWithToken('sendUploadChunk', connection, {
-        bytes: encodeRequestBody(await readChunk(file, position.offset)),
-        query: { serviceId: connection.service, uploadId, offset: position.offset },
-        timeoutMs: CHUNK_TIMEOUT_MS,
-        signal
-      })
+      const query = { serviceId: connection.service, uploadId, offset: position.offset }
+      const sendChunk = bytes => callWithToken('sendUploadChunk', connection, { bytes, query, timeoutMs: CHUNK_TIMEOUT_MS, signal })
+      position = await runWithRequestBody(await readChunk(file, position.offset), sendChunk)
     }
   }
 

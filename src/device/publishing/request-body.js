@@ -1,7 +1,19 @@
+import { UserError } from '#app/common/errors.js'
+
 /**
- * React Native's `fetch` copies a typed array, and then turns it into `{ base64 }` with a JavaScript loop that blocks
- * the thread for each 8 MiB chunk. It passes an object of that shape to the native side unchanged, so a native encoder does the work.
+ * React Native's `fetch` encodes a typed array as base64 in JavaScript, which blocks the thread for seconds at 8 MiB.
+ * It reads a `{ uri }` body natively, so each chunk is sent from a temporary file.
  */
-export function createRequestBodyEncoder ({ fromByteArray }) {
-  return bytes => ({ base64: fromByteArray(bytes) })
+export function createFileBodyRunner ({ mediaStore, temporaryFiles }) {
+  return function runWithRequestBody (bytes, send) {
+    return temporaryFiles.runInDirectory(async directory => {
+      const chunkPath = `${directory}/chunk.bin`
+      try {
+        await mediaStore.write(chunkPath, 0, bytes)
+      } catch (cause) {
+        throw new UserError('This phone has no room to prepare the upload. Free up some space and retry.', { code: 'save-failed', cause })
+      }
+      return send({ uri: mediaStore.getUri(chunkPath) })
+    })
+  }
 }

@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict'
 import fs from 'node:fs'
-import path from 'node:path'
 import { test } from 'node:test'
 import { startApplication } from '#app/application.js'
 import { SAMPLE_RATE } from '#app/audio/format.js'
@@ -10,11 +9,10 @@ import { selectLiveStatus } from '#app/store/live-slice.js'
 import { createDiskMediaStore } from '#dev/fakes/disk-media-store.js'
 import { createBoxTitleRenderer } from '#dev/media/box-title-renderer.js'
 import { createSystemTranscoder } from '#dev/media/system-transcoder.js'
-import { startLoopbackServer } from '#dev/publishing/loopback-server.js'
 import { STREAM_KEY, getRtmpUrl } from '#dev/publishing/rtmp-address.js'
-import { receiveRtmpStream } from '#dev/publishing/rtmp-receiver.js'
 import { createSimulatedMixer } from '#dev/recording/simulated-mixer.js'
 import { decodeAudio, probeMedia } from '#test/support/ffmpeg.js'
+import { startTestReceiver } from '#test/support/publishing/test-receiver.js'
 import { createTemporaryDirectory } from '#test/support/temporary-directory.js'
 import { createTestDevices } from '#test/support/test-devices.js'
 import { waitUntil } from '#test/support/wait-until.js'
@@ -31,19 +29,10 @@ function measureAmplitude (samples, frequencyHz) {
   return Math.round(20 * Math.hypot(correlate(Math.sin), correlate(Math.cos)) / samples.length) / 10
 }
 
-async function findFreePort () {
-  const { url, stop } = await startLoopbackServer({ handleRequest: () => {} })
-  await stop()
-  return Number(new URL(url).port)
-}
-
 /** The whole app on disk with the real LiveOutput, recording two tones and streaming them to a real receiver. Time moves by `clock`. */
 async function goLive (t) {
   const directory = createTemporaryDirectory(t)
-  const port = await findFreePort()
-  const outputPath = path.join(directory, 'received.flv')
-  const receiver = receiveRtmpStream({ port, outputPath })
-  t.after(receiver.kill)
+  const { port, outputPath, receiver } = await startTestReceiver(t)
 
   const mediaStore = createDiskMediaStore({ rootDirectory: directory })
   const devices = createTestDevices({ mediaStore })
@@ -52,12 +41,18 @@ async function goLive (t) {
   const startStream = t.mock.method(transcoder, 'startStream')
   const titleRenderer = createBoxTitleRenderer({ transcoder, mediaStore })
   const renderPicture = t.mock.method(titleRenderer, 'renderPicture')
-  const application = startApplication({ ...devices, transcoder, titleRenderer, createLiveOutput, audioInput: createSimulatedMixer({ clock, mix: { renderFrames } }) })
+  const application = startApplication({
+    ...devices,
+    transcoder,
+    titleRenderer,
+    createLiveOutput: dependencies => createLiveOutput({ ...dependencies, rootCertificates: [] }),
+    audioInput: createSimulatedMixer({ clock, mix: { renderFrames } })
+  })
   t.after(application.stop)
   const services = await waitUntil(() => application.accountScope.get().services)
 
   services.inputMonitor.hold()
-  await Promise.all([receiver.opened, clock.advance(1000)])
+  await clock.advance(1000)
   await services.liveStream.goLive({ name: 'Receiver', ingest: { url: getRtmpUrl(port), streamKey: STREAM_KEY } })
   await (await waitUntil(() => renderPicture.mock.calls[0])).result
   return { ...services, receiver, outputPath, startStream, getStatus: () => selectLiveStatus(services.store.getState()) }
