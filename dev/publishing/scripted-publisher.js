@@ -21,6 +21,7 @@ export const PUBLISHER_FAULTS = {
   accountFull: { upload: rejectWith(() => new UserError('Your account is full. Free up space there and retry.')) },
   slowProcessing: { getStatus: async () => ({ state: 'processing' }) },
   fileRejected: { getStatus: async () => ({ state: 'failed', reason: 'The audio matches a blocked recording.' }) },
+  loading: { listServices: () => new Promise(() => {}) },
   notConfigured: { listServices: async () => [] },
   unreachable: { listServices: rejectWith(() => new TemporaryError('Boothtape could not be reached. Check your connection and try again.')) }
 }

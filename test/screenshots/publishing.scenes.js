@@ -19,6 +19,18 @@ async function connectService (phone, name) {
   await phone.page.getByRole('button', { name: `Connect ${name}`, exact: true }).waitFor({ state: 'detached' })
 }
 
+export async function showLoadingServices ({ phone, capture }) {
+  await phone.signIn()
+  const session = await phone.addSession({ audioMs: 8000 })
+  await setFault(phone, 'loading')
+  await phone.navigate(paths.connections)
+  await capture('connections-loading')
+  await phone.navigate(paths.publish(session.id))
+  await capture('publish-loading')
+  await phone.navigate(paths.liveSetup)
+  await capture('live-loading')
+}
+
 export async function showConnections ({ phone, capture }) {
   await phone.signIn()
   await setFault(phone, 'unreachable')
@@ -77,6 +89,13 @@ export async function showPublish ({ phone, capture }) {
   await phone.pressButton('Use mobile data')
   await waitForText(phone, '41%')
   await capture('publish-uploading')
+  await phone.page.getByRole('button', { name: /^Cancel/ }).click()
+  await waitForText(phone, 'Cancelled:')
+  await capture('publish-cancelled')
+  await setFault(phone, 'busy')
+  await phone.pressButton('Retry the upload to Mix platform')
+  await waitForText(phone, 'retried shortly')
+  await capture('publish-backoff')
   await setNetwork(phone, { isOnline: false })
   await capture('publish-offline')
   await setFault(phone, 'tokenRefused')
@@ -152,4 +171,7 @@ export async function showLive ({ phone, capture }) {
   await capture('live-reconnecting')
   await waitForText(phone, 'Stream failed')
   await capture('live-failed')
+  await phone.pressButton('Change the event or key')
+  await waitForText(phone, 'Scheduled stream')
+  await capture('live-setup-while-recording')
 }

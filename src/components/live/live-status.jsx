@@ -42,22 +42,25 @@ export function LiveStatus () {
   if (!status) return null
 
   const { tone, title, detail, summary = title } = describeStatus(status)
-  const borderColor = tone === 'success' || tone === 'muted' ? colors.border : colors[tone]
+  const buttons = status.phase === 'failed' ? <RecoveryButtons /> : <EndButton />
+
+  if (isOneLine) {
+    return (
+      <Row style={styles.oneLine}>
+        <Text variant='label' tone={tone} style={styles.text}>{isOnline ? summary : OFFLINE_TEXT}</Text>
+        {buttons}
+      </Row>
+    )
+  }
 
   return (
-    <Row style={[styles.frame, { borderColor }]}>
-      {isOneLine
-        ? <Text variant='label' tone={tone} style={styles.text}>{isOnline ? summary : OFFLINE_TEXT}</Text>
-        : (
-          <>
-            <Icon source={Radio} tone={tone} />
-            <View style={styles.text}>
-              <Text aria-live='polite' variant='action' tone={tone}>{title}</Text>
-              <Text variant='caption'>{isOnline ? detail : OFFLINE_TEXT}</Text>
-            </View>
-          </>
-          )}
-      {status.phase === 'failed' ? <RecoveryButtons /> : <EndButton />}
+    <Row gap='md' style={[styles.frame, { borderColor: tone === 'success' || tone === 'muted' ? colors.border : colors[tone] }]}>
+      <Icon source={Radio} tone={tone} />
+      <View style={styles.text}>
+        <Text aria-live='polite' variant='action' tone={tone}>{title}</Text>
+        <Text variant='caption'>{isOnline ? detail : OFFLINE_TEXT}</Text>
+      </View>
+      {buttons}
     </Row>
   )
 }
@@ -98,6 +101,8 @@ function EndButton () {
 
 const styles = StyleSheet.create({
   frame: { paddingLeft: SPACE.md, borderWidth: 1 },
+  // The buttons' touch targets already leave space above the text.
+  oneLine: { marginTop: -SPACE.md },
   text: { flex: 1, paddingVertical: SPACE.xs },
   buttons: { flexDirection: 'row' }
 })
