@@ -1,7 +1,8 @@
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { Portal } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from '#app/components/common/button.jsx'
 import { EmptyState } from '#app/components/common/empty-state.jsx'
 import { IconButton } from '#app/components/common/icon-button.jsx'
@@ -38,6 +39,7 @@ function WebViewScreen ({ request }) {
   const { signInPrompt, SignInWebView } = useServices()
   const theme = useTheme()
   const styles = useStyles()
+  const insets = useSafeAreaInsets()
   const [hasFailed, setHasFailed] = useState(false)
   useHardwareBack(signInPrompt.cancel)
 
@@ -54,11 +56,13 @@ function WebViewScreen ({ request }) {
       <ThemeContext value={theme}>
         <View role='dialog' aria-modal aria-label={`Connect ${request.title}`} style={StyleSheet.absoluteFill}>
           <Screen>
-            <Row gap='xs' style={styles.header}>
-              <IconButton icon={X} iconSize={22} label='Cancel sign-in' onPress={signInPrompt.cancel} />
-              <Text role='heading' variant='title' numberOfLines={1} style={styles.title}>Connect {request.title}</Text>
-            </Row>
-            {hasFailed ? failure : <SignInWebView url={request.url} onRedirect={signInPrompt.handleUrl} onError={() => setHasFailed(true)} />}
+            <KeyboardAvoidingView behavior='padding' keyboardVerticalOffset={insets.top} style={styles.fill}>
+              <Row gap='xs' style={styles.header}>
+                <IconButton icon={X} iconSize={22} label='Cancel sign-in' onPress={signInPrompt.cancel} />
+                <Text role='heading' variant='title' numberOfLines={1} style={styles.fill}>Connect {request.title}</Text>
+              </Row>
+              {hasFailed ? failure : <SignInWebView url={request.url} onRedirect={signInPrompt.handleUrl} onError={() => setHasFailed(true)} />}
+            </KeyboardAvoidingView>
           </Screen>
         </View>
       </ThemeContext>
@@ -68,6 +72,6 @@ function WebViewScreen ({ request }) {
 
 const useStyles = createThemedStyles(colors => ({
   header: { minHeight: 60, paddingLeft: SPACE.xs, paddingRight: PAGE_MARGIN, borderBottomWidth: 1, borderBottomColor: colors.border },
-  title: { flex: 1 },
+  fill: { flex: 1 },
   failure: { flex: 1, paddingHorizontal: PAGE_MARGIN }
 }))

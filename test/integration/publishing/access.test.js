@@ -8,6 +8,7 @@ import { STREAM_KEY, getRtmpUrl } from '#dev/publishing/rtmp-address.js'
 import { ports, signInTestUser } from '#test/support/emulator-user.js'
 import { launchRealPublishing } from '#test/support/publishing/launch-real-publishing.js'
 import { waitUntil } from '#test/support/wait-until.js'
+import { firestore } from '../account/local-functions.js'
 
 const readTokens = secrets => JSON.parse([...secrets.values.values()][0])
 
@@ -51,9 +52,10 @@ test('denying access connects nothing', async t => {
 })
 
 test('the tokens are in the secure store only', async t => {
-  const { app, secrets } = await launchRealPublishing(t, 'mixPlatform')
-  await app.waitForState(await app.publish(await app.addSession()), 'done')
-  const otherData = JSON.stringify([app.store.getState(), [...app.deviceStorage.values]])
+  const { app, secrets, uid } = await launchRealPublishing(t, 'mixPlatform')
+  const { uploadId } = await app.waitForState(await app.publish(await app.addSession()), 'done')
+  const uploadRecord = (await firestore.doc(`users/${uid}/uploads/${uploadId}`).get()).data()
+  const otherData = JSON.stringify([app.store.getState(), [...app.deviceStorage.values], Object.values(uploadRecord)])
   assert.deepEqual(Object.values(readTokens(secrets)).map(token => otherData.includes(token)), [false, false])
 })
 

@@ -16,12 +16,12 @@ function createFastClock () {
 
 /** The real Publisher against the running stack, for a new user who has connected a new account at `serviceId`. */
 export async function launchRealPublishing (testContext, serviceId) {
-  const { api } = await signInTestUser()
+  const { api, uid } = await signInTestUser()
   const account = createLocalAccount()
   const secrets = createMemoryStorage()
   const core = await launchMemoryCore({ clock: createFastClock() })
   const app = await launchPublishing({ core, api, createPublisher, secureStore: createTestSecureStore(secrets) })
   testContext.after(app.publishQueue.dispose)
   await app.connect(serviceId, account.signIn)
-  return { app, account, secrets }
+  return { app, account, secrets, uid }
 }
