@@ -1,5 +1,5 @@
 /** The version of every record in AsyncStorage. Raising it needs a migration in `parseRecord`. */
-export const SCHEMA_VERSION = 1
+const SCHEMA_VERSION = 1
 
 export function serializeRecord (record) {
   return JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...record })
