@@ -11,7 +11,8 @@ const LICENCE_FILE_PATTERN = /^licen[cs]e/i
 const OTHER_COMPONENTS = [
   { name: 'Commit Mono', licence: 'OFL-1.1', textPath: 'assets/fonts/CommitMono-LICENSE.txt' },
   { name: 'Departure Mono', licence: 'OFL-1.1', textPath: 'assets/fonts/DepartureMono-LICENSE.txt' },
-  { name: 'FFmpeg', licence: 'LGPL-3.0', textPath: 'assets/licences/ffmpeg.txt' }
+  { name: 'FFmpeg', licence: 'LGPL-3.0', textPath: 'assets/licences/ffmpeg.txt' },
+  { name: 'Mozilla root certificates', licence: 'MPL-2.0' }
 ]
 
 const readProjectFile = relativePath => fs.readFileSync(path.join(PROJECT_DIRECTORY, relativePath), 'utf8')

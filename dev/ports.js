@@ -4,7 +4,7 @@ const PORT_NAMES = [
   'oauth', 'tus', 'contentRange', 'serviceApi', 'rtmp', 'playStore'
 ]
 
-export const DEFAULT_PORT_BASE = 8081
+const DEFAULT_PORT_BASE = 8081
 
 /** Consecutive loopback ports from `portBase`, by name. Two stacks can run side by side on different bases. */
 export function getPorts (portBase = DEFAULT_PORT_BASE) {
