@@ -2,10 +2,10 @@
 // GOOGLE_CLOUD_PROJECT with GOOGLE_APPLICATION_CREDENTIALS, or with FIRESTORE_EMULATOR_HOST.
 import { formatDuration } from '#app/common/format.js'
 import { readReferenceFile } from '#app/track-id/reference-file.js'
-import { listPickedFiles } from '#dev/track-id/audio-files.js'
-import { runWithTemporaryServices } from '#dev/track-id/temporary-services.js'
 import { firestoreReferenceStore } from '../functions/track-id/reference-store.js'
 import { addReference } from '../functions/track-id/references.js'
+import { listPickedFiles } from './node/picked-files.js'
+import { runWithTemporaryMedia } from './node/temporary-media.js'
 
 const USAGE = 'Usage: node cli/catalogue.js add <file or directory>... | list | remove <id>...'
 
@@ -20,7 +20,7 @@ function reportFailure (message) {
 
 async function addTracks (sourcePaths) {
   const files = (await Promise.all(sourcePaths.map(listPickedFiles))).flat()
-  await runWithTemporaryServices(async services => {
+  await runWithTemporaryMedia(async services => {
     for (const file of files) {
       try {
         const { track } = await addReference({ collection: catalogue, ...await readReferenceFile({ ...services, file }) })

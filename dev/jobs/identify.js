@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises'
-import { listPickedFiles } from '#dev/track-id/audio-files.js'
 import { addReferenceFiles, identifyFile } from '#dev/track-id/identify-file.js'
 import { createLocalTrackIdApi } from '#dev/track-id/local-api.js'
+import { listPickedFiles } from '../../cli/node/picked-files.js'
 
 export const usage = '<mix.wav> <referenceDirectory>'
 export const positionalCount = 2

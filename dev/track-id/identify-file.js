@@ -5,11 +5,12 @@ import { inspectMedia } from '#app/media/inspect-media.js'
 import { composeTrackId } from '#app/track-id/compose.js'
 import { readReferenceFile } from '#app/track-id/reference-file.js'
 import { listSuggestions } from '#app/track-id/suggestions.js'
-import { runWithTemporaryServices } from './temporary-services.js'
+import { launchDiskCore } from '#dev/fakes/node-core.js'
+import { runWithTemporaryMedia } from '../../cli/node/temporary-media.js'
 
 /** Adds PickedFiles to the account of `api`, titled by file name. Returns a line for each file that was refused. */
 export function addReferenceFiles ({ api, files }) {
-  return runWithTemporaryServices(async services => {
+  return runWithTemporaryMedia(async services => {
     const refusals = []
     for (const file of files) {
       try {
@@ -26,7 +27,8 @@ export function addReferenceFiles ({ api, files }) {
 
 /** Runs the app's Track ID on the WAV at `mixPath`, of any rate and depth. Returns the suggestions. */
 export function identifyFile ({ api, mixPath }) {
-  return runWithTemporaryServices(async services => {
+  return runWithTemporaryMedia(async media => {
+    const services = { ...await launchDiskCore({ directory: media.directory }), transcoder: media.transcoder }
     const { library, mediaStore, clock } = services
     const { id, directory, audioPath } = library.allocateSession()
     await mediaStore.createDirectory(directory)
