@@ -14,6 +14,9 @@ export const TRACK_ID_TASK = 'track-id'
 // A cold function first loads every fingerprint of the account.
 const EXCERPT_TIMEOUT_MS = 240000
 
+// These end a run at its start, while the page that explains them is open.
+const PRECONDITION_CODES = ['offline', 'no-references']
+
 /** The share of the set that Track ID has listened to, from 0 to 1. */
 export function getTrackIdProgress (session) {
   return (session.trackId?.excerptCount ?? 0) / planExcerpts(session.durationMs).length
@@ -43,7 +46,10 @@ export function createTrackId ({ store, api, transcoder, mediaStore, temporaryFi
       const suggestionCount = listSuggestions(library.getSession(sessionId)).length
       if (suggestionCount > 0) notices.emit({ tone: 'success', message: `Track ID found ${formatCount(suggestionCount, 'track')}.` })
     } catch (error) {
-      if (!(error instanceof CancelledError)) setFailure(sessionId, { code: error.code, message: getUserMessage(error) })
+      if (error instanceof CancelledError) return
+      setFailure(sessionId, { code: error.code, message: getUserMessage(error) })
+      // A run outlives its page, and only that page shows `failures`.
+      if (!PRECONDITION_CODES.includes(error.code)) notices.emit({ tone: 'error', message: 'Track ID did not finish. You can resume it from the tracklist.' })
     }
   }
 

@@ -1,5 +1,6 @@
 import { formatCount } from '#app/common/format.js'
 import { Banner } from '#app/components/common/banner.jsx'
+import { Button } from '#app/components/common/button.jsx'
 import { useAction } from '#app/hooks/use-action.js'
 import { useObservable } from '#app/hooks/use-observable.js'
 import { useServices } from '#app/hooks/use-services.js'
@@ -14,6 +15,7 @@ export function BatchReport () {
   if (!batch) return null
 
   const { refusals, interruption } = batch
+  const dismissAction = { label: 'Dismiss', onPress: myTracks.dismissBatch }
   const lines = refusals.slice(0, MAX_LISTED_COUNT).map(({ name, message }) => `${name || 'Unnamed file'}: ${message}`)
   if (refusals.length > MAX_LISTED_COUNT) lines.push(`And ${refusals.length - MAX_LISTED_COUNT} more.`)
 
@@ -32,9 +34,10 @@ export function BatchReport () {
           tone='warning'
           title={`Skipped ${formatCount(refusals.length, 'file')}`}
           message={lines.join('\n\n')}
-          action={interruption ? undefined : { label: 'Dismiss', onPress: myTracks.dismissBatch }}
+          action={interruption ? undefined : dismissAction}
         />
       )}
+      {interruption && <Button isCompact {...dismissAction} />}
     </>
   )
 }

@@ -147,6 +147,17 @@ describe('My tracks', () => {
     expect(await screen.findByText('dub.mp3: This track is longer than 30 minutes.')).toBeTruthy()
   })
 
+  test('the report of an interrupted batch can be dismissed', async () => {
+    const app = await openMyTracks(() => createTrackList(0))
+    app.devices.functions.setHandler('addReferenceTrack', throwOutage)
+    await addFile(app, { durationMs: 300000 })
+    await screen.findByText('1 track still to add')
+
+    await pressButton('Dismiss')
+
+    expect(screen.queryByText('1 track still to add')).toBeNull()
+  })
+
   test('search finds one of 2,000 tracks', async () => {
     await openMyTracks(() => createTrackList(2000))
 

@@ -25,6 +25,16 @@ test('a failure is reported with its message', async () => {
   assert.deepEqual(app.getFailure(), { code: 'unavailable', message: 'The server is busy.' })
 })
 
+test('a failure emits an error notice', async () => {
+  const app = await launchTrackId()
+  const tones = []
+  app.notices.subscribe(notice => tones.push(notice.tone))
+
+  await app.identifySession([], OUTAGE)
+
+  assert.deepEqual(tones, ['error'])
+})
+
 test('a failed run resumes at the failed excerpt after a restart', async () => {
   const firstLaunch = await launchTrackId()
   await firstLaunch.identifySession([createMatch({ title: 'First' })], OUTAGE)
