@@ -49,7 +49,7 @@ export function createTrackId ({ store, api, transcoder, mediaStore, temporaryFi
       if (error instanceof CancelledError) return
       setFailure(sessionId, { code: error.code, message: getUserMessage(error) })
       // A run outlives its page, and only that page shows `failures`.
-      if (!PRECONDITION_CODES.includes(error.code)) notices.emit({ tone: 'error', message: 'Track ID did not finish. You can resume it from the tracklist.' })
+      if (!PRECONDITION_CODES.includes(error.code)) notices.emit({ tone: 'error', message: 'Track ID did not finish.' })
     }
   }
 
