@@ -23,10 +23,11 @@ export function searchSessions (sessions, query) {
   return sessions.filter(session => words.every(word => getSearchText(session).includes(word)))
 }
 
-/** The first track that explains why the Session matches, or undefined when its title does. */
+/** The track that best explains why the Session matches, or undefined when its title does. */
 export function findMatchingTrack (session, query) {
   const title = foldText(session.title)
   const words = splitWords(query).filter(word => !title.includes(word))
   if (words.length === 0) return undefined
-  return session.tracks.find(track => words.some(word => foldText(`${track.artist} ${track.title}`).includes(word)))
+  const matchCounts = session.tracks.map(track => foldText(`${track.artist} ${track.title}`)).map(text => words.filter(word => text.includes(word)).length)
+  return session.tracks[matchCounts.indexOf(Math.max(1, ...matchCounts))]
 }

@@ -14,3 +14,8 @@ test('every word must match', () => assert.deepEqual(search('radio крыша'),
 test('punctuation is literal text', () => assert.deepEqual(search('(dub'), [RADIO]))
 test('a track that matches is reported', () => assert.equal(findMatchingTrack(RADIO, 'night'), RADIO.tracks[0]))
 test('no track is reported when the title matches', () => assert.equal(findMatchingTrack(RADIO, 'radio'), undefined))
+
+test('the track with the most matching words is reported', () => {
+  const tracks = [{ artist: 'DJ One', title: 'First' }, { artist: 'DJ Two', title: 'Second' }]
+  assert.equal(findMatchingTrack({ title: 'Set', tracks }, 'dj two'), tracks[1])
+})
