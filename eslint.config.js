@@ -2,6 +2,7 @@ import neostandard from 'neostandard'
 import reactHooks from 'eslint-plugin-react-hooks'
 
 const DEV_IMPORTS = { regex: '^#(dev|test)/|^(\\.\\./)+(dev|test)/', message: 'Release code cannot import dev/ or test/.' }
+const CLI_IMPORTS = { regex: '^#cli/|^(\\.\\./)+cli/', message: 'cli/ runs only on Node.' }
 const DEVICE_IMPORTS = { regex: '(^#app|^\\.\\.?|/src)/device/', message: 'Only the phone entry points import src/device/.' }
 const NODE_IMPORTS = { regex: '^node:', message: 'Node modules do not exist on the phone.' }
 const VIEW_IMPORTS = {
@@ -14,7 +15,7 @@ const PHONE_ONLY_IMPORTS = {
   message: 'Only src/device/ imports a phone-only library.'
 }
 const ICON_IMPORTS = { regex: '^lucide-react-native$', message: 'Import lucide-react-native/icons/<name>: Metro does no tree shaking.' }
-const RELEASE_IMPORTS = [DEV_IMPORTS, NODE_IMPORTS, ICON_IMPORTS]
+const RELEASE_IMPORTS = [DEV_IMPORTS, CLI_IMPORTS, NODE_IMPORTS, ICON_IMPORTS]
 
 const GLOBALS_MISSING_ON_HERMES = [
   'Buffer', 'TextDecoder', 'WebAssembly', 'structuredClone', 'DOMException', 'ReadableStream', 'process', 'document', 'window', 'localStorage'
@@ -60,5 +61,6 @@ export default [
   restrictImports(['src/{components,hooks,styles}/**'], [...RELEASE_IMPORTS, DEVICE_IMPORTS, PHONE_ONLY_IMPORTS, PAGE_IMPORTS]),
   restrictImports(['src/device/**', 'index.js'], RELEASE_IMPORTS),
   { ...restrictImports(['dev/**'], [DEVICE_IMPORTS]), ignores: ['dev/phone.js'] },
+  restrictImports(['cli/**'], [DEV_IMPORTS]),
   restrictImports(['functions/**'], [{ regex: '^#|^(\\.\\./)+(src|dev|test)/', message: 'The deployed archive holds only functions/.' }])
 ]

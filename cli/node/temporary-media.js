@@ -2,8 +2,8 @@ import fs from 'node:fs/promises'
 import os from 'node:os'
 import path from 'node:path'
 import { createTemporaryFiles } from '#app/files/temporary-files.js'
-import { createDiskMediaStore } from '#dev/fakes/disk-media-store.js'
-import { createSystemTranscoder } from '#dev/media/system-transcoder.js'
+import { createDiskMediaStore } from './disk-media-store.js'
+import { createSystemTranscoder } from './system-transcoder.js'
 
 /** Calls `operation({ directory, mediaStore, temporaryFiles, transcoder })`, and then removes `directory`, the root of `mediaStore`. */
 export async function runWithTemporaryMedia (operation) {

@@ -2,7 +2,7 @@ import path from 'node:path'
 import { createSystemClock } from '#app/common/clock.js'
 import { createCoreServices } from '#app/core-services.js'
 import { createStore } from '#app/store/create-store.js'
-import { createDiskMediaStore } from './disk-media-store.js'
+import { createDiskMediaStore } from '#cli/node/disk-media-store.js'
 import { createDiskStorage } from './disk-storage.js'
 
 /** The core services with their records loaded, as after a launch. */

@@ -1,7 +1,7 @@
 import fs from 'node:fs/promises'
 import { addReferenceFiles, identifyFile } from '#dev/track-id/identify-file.js'
 import { createLocalTrackIdApi } from '#dev/track-id/local-api.js'
-import { listPickedFiles } from '../../cli/node/picked-files.js'
+import { listPickedFiles } from '#cli/node/picked-files.js'
 
 export const usage = '<mix.wav> <referenceDirectory>'
 export const positionalCount = 2

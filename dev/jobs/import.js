@@ -3,7 +3,7 @@ import path from 'node:path'
 import { pathToFileURL } from 'node:url'
 import { createImporter } from '#app/media/importer.js'
 import { runInJobLibrary } from '#dev/job-session.js'
-import { createSystemTranscoder } from '#dev/media/system-transcoder.js'
+import { createSystemTranscoder } from '#cli/node/system-transcoder.js'
 
 export const usage = '<input> <output.wav>'
 export const positionalCount = 2

@@ -1,6 +1,6 @@
 import path from 'node:path'
 import { parseTracklistFile } from '#app/tracklist/parse-tracklist.js'
-import { createDiskMediaStore } from '#dev/fakes/disk-media-store.js'
+import { createDiskMediaStore } from '#cli/node/disk-media-store.js'
 
 export const usage = '<file>'
 export const positionalCount = 1

@@ -1,6 +1,6 @@
 import express from 'express'
 import { assertConfinedCommand } from './command-guard.js'
-import { createSystemTranscoder } from './system-transcoder.js'
+import { createSystemTranscoder } from '#cli/node/system-transcoder.js'
 
 const MAX_BODY_BYTES = 64 * 1024 * 1024
 

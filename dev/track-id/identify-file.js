@@ -6,7 +6,7 @@ import { composeTrackId } from '#app/track-id/compose.js'
 import { readReferenceFile } from '#app/track-id/reference-file.js'
 import { listSuggestions } from '#app/track-id/suggestions.js'
 import { launchDiskCore } from '#dev/fakes/node-core.js'
-import { runWithTemporaryMedia } from '../../cli/node/temporary-media.js'
+import { runWithTemporaryMedia } from '#cli/node/temporary-media.js'
 
 /** Adds PickedFiles to the account of `api`, titled by file name. Returns a line for each file that was refused. */
 export function addReferenceFiles ({ api, files }) {

@@ -8,7 +8,7 @@ import { createFakeCamera } from '#dev/media/fake-camera.js'
 
 /**
  * Media devices in memory. A media file here is only its description, which `writeMediaFile` stores:
- * `{ durationMs, channelCount, hasVideo, tags }`. Tests of real files use dev/media/system-transcoder.js.
+ * `{ durationMs, channelCount, hasVideo, tags }`. Tests of real files use cli/node/system-transcoder.js.
  */
 export function createMediaTestDevices ({ clock, mediaStore, platform }) {
   const writeMediaFile = (path, description) => mediaStore.write(path, 0, new TextEncoder().encode(JSON.stringify(description)))

@@ -2,7 +2,7 @@ import path from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { addReferenceFiles, identifyFile } from '#dev/track-id/identify-file.js'
 import { createLocalTrackIdApi } from '#dev/track-id/local-api.js'
-import { listPickedFiles } from '../../../cli/node/picked-files.js'
+import { listPickedFiles } from '#cli/node/picked-files.js'
 import { probeMedia } from '../ffmpeg.js'
 import { planMix, renderMix, scoreSuggestions } from './dj-mix.js'
 

@@ -3,7 +3,7 @@ import fs from 'node:fs'
 import { test } from 'node:test'
 import { createFileBodyRunner } from '#app/device/publishing/request-body.js'
 import { TEMPORARY_ROOT, createTemporaryFiles } from '#app/files/temporary-files.js'
-import { createDiskMediaStore } from '#dev/fakes/disk-media-store.js'
+import { createDiskMediaStore } from '#cli/node/disk-media-store.js'
 import { createTemporaryDirectory } from '#test/support/temporary-directory.js'
 
 const BYTES = Uint8Array.of(0, 255, 128, 7)
