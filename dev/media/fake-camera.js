@@ -9,14 +9,17 @@ export function createFakeCamera ({ clock, mediaStore, writeVideo }) {
   const state = createObservable({ permission: 'undetermined', isBroken: false, damagesFiles: false, isInBackground: false, position: null })
   const changeState = changes => state.set({ ...state.get(), ...changes })
   const hasPermission = () => state.get().permission === 'granted'
+  let isRecording = false
 
   async function startRecording ({ path }) {
     if (!state.get().position) throw new Error('the camera is not open')
+    if (isRecording) throw new Error('the previous video file is still open')
+    isRecording = true
     const startMs = clock.getMonotonicMs()
     const getRecordedMs = () => clock.getMonotonicMs() - startMs
     let requestStop
     const writeFile = () => state.get().damagesFiles ? mediaStore.write(path, 0, new Uint8Array(4096)) : writeVideo({ path, durationMs: getRecordedMs() })
-    const finished = new Promise(resolve => { requestStop = resolve }).then(writeFile).then(() => {}, () => {})
+    const finished = new Promise(resolve => { requestStop = resolve }).then(writeFile).catch(() => {}).then(() => { isRecording = false })
     return { getRecordedMs, finished, stop: async () => requestStop() }
   }
 

@@ -23,7 +23,7 @@
  * @property {() => Promise<boolean>} requestPermission
  * @property {(options: { position: 'front'|'back' }) => Promise<void>} open Also changes the position of an open camera.
  * @property {() => Promise<void>} close
- * @property {(options: { path: string }) => Promise<CameraRecording>} startRecording
+ * @property {(options: { path: string }) => Promise<CameraRecording>} startRecording Rejects until the previous recording has finished.
  * @property {(listener: (event: 'error'|'background'|'foreground') => void) => () => void} subscribe
  *
  * @typedef {object} CameraRecording

@@ -17,6 +17,7 @@ export function createFilming ({ camera, recorder, spaceEstimator, transcoder, m
   const sessionVideos = createSessionVideos({ transcoder, mediaStore, library })
   const unsubscribers = []
   let capture = null
+  let previousCaptureFinished = null
   let videosAttached = Promise.resolve()
 
   const isEnabled = () => selectSettings(store.getState()).isFilmingEnabled
@@ -34,7 +35,8 @@ export function createFilming ({ camera, recorder, spaceEstimator, transcoder, m
   function handleRecorderEvent (event) {
     if (event.type === 'started' && isEnabled()) {
       store.dispatch(filmingStarted())
-      capture = startVideoCapture({ sessionId: event.sessionId, camera, cameraAccess, mediaStore, library, clock, onStop: handleCaptureStop })
+      capture = startVideoCapture({ sessionId: event.sessionId, previousCaptureFinished, camera, cameraAccess, mediaStore, library, clock, onStop: handleCaptureStop })
+      previousCaptureFinished = capture.finished
       attachVideo(event.sessionId, capture.finished)
     } else if (event.type === 'audio') {
       capture?.handleAudio(event)

@@ -13,8 +13,9 @@ const CHECKPOINT_INTERVAL_MS = 10000
 /**
  * Films one recording. Nothing here throws into the recorder: a failure ends the capture, and `onStop(reason)` says why.
  * The reason is null when the recording itself ended. `finished` resolves once the video file is closed.
+ * The camera writes one file at a time, so filming starts after `previousCaptureFinished`.
  */
-export function startVideoCapture ({ sessionId, camera, cameraAccess, mediaStore, library, clock, onStop }) {
+export function startVideoCapture ({ sessionId, previousCaptureFinished, camera, cameraAccess, mediaStore, library, clock, onStop }) {
   const estimator = createSyncEstimator()
   let recording = null
   let isStopped = false
@@ -40,6 +41,7 @@ export function startVideoCapture ({ sessionId, camera, cameraAccess, mediaStore
   async function recordVideo (cameraOpened) {
     const cameraStatus = await cameraOpened
     if (cameraStatus !== 'ready') return stop(cameraStatus === 'denied' ? 'permission' : 'camera')
+    await previousCaptureFinished
     await checkFreeSpace()
     if (isStopped) return
 
@@ -71,5 +73,5 @@ export function startVideoCapture ({ sessionId, camera, cameraAccess, mediaStore
     Promise.allSettled([saveFields(estimate), checkFreeSpace()])
   }
 
-  return { sessionId, handleAudio, stop, finished: runCapture() }
+  return { handleAudio, stop, finished: runCapture() }
 }

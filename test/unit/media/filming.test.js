@@ -105,6 +105,33 @@ for (const [reason, interrupt] of Object.entries({
   })
 }
 
+test('the next part of a set is filmed even if the camera stopped in the first', async () => {
+  const app = await startFilmedRecording()
+  app.camera.setInBackground(true)
+  await app.endRecording()
+  app.camera.setInBackground(false)
+  await app.startRecording()
+  await app.recordAudio(2000)
+  await app.endRecording()
+  assert.ok(app.getSession().videoPath)
+})
+
+test('the next part of a set is filmed when the previous video file is slow to close', async () => {
+  const app = await startFilmedRecording(({ camera, clock }) => {
+    const { startRecording } = camera
+    camera.startRecording = async options => {
+      const recording = await startRecording(options)
+      return { ...recording, stop: async () => { clock.schedule(recording.stop, 1000) } }
+    }
+  })
+  await app.endRecording()
+  await app.startRecording()
+  await app.recordAudio(3000)
+  await app.endRecording()
+  await app.clock.advance(1000)
+  assert.ok(app.getSession().videoPath)
+})
+
 test('a damaged video file is kept but not attached', async () => {
   const app = await startFilmedRecording(({ camera }) => camera.setDamagesFiles(true))
   await app.endRecording()
