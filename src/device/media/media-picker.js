@@ -24,8 +24,13 @@ export function createMediaPicker ({ fileSystem, launchImageLibrary, platform })
     if (errorCode || !assets?.[0]?.uri) {
       throw new UserError('That video could not be opened. Check that it is downloaded to this phone and that there is space for a copy.', { code: 'pick-failed' })
     }
-    const [{ uri, fileName = '', fileSize = null }] = assets
-    return { uri, name: fileName, sizeBytes: fileSize, release: () => fileSystem.unlink(decodeURIComponent(uri.replace('file://', ''))) }
+    const [{ uri, originalPath, fileName = '', fileSize = null }] = assets
+
+    // Android makes no copy when a gallery answers with a file URI, and `uri` is then the user's own file.
+    async function removeCopy () {
+      if (uri !== originalPath) await fileSystem.unlink(decodeURIComponent(uri.replace('file://', '')))
+    }
+    return { uri, name: fileName, sizeBytes: fileSize, release: removeCopy }
   }
 
   return {

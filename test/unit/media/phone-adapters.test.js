@@ -88,6 +88,14 @@ test('releasing a picked video removes the picker\'s copy', async t => {
   assert.deepEqual(fileSystem.unlink.mock.calls[0].arguments, ['/tmp/My set.mov'])
 })
 
+test('releasing a picked video keeps the user\'s file when the picker made no copy', async t => {
+  const fileSystem = { unlink: t.mock.fn() }
+  const uri = 'file:///storage/emulated/0/Movies/set.mp4'
+  const launchImageLibrary = async () => ({ assets: [{ uri, originalPath: uri }] })
+  await (await createMediaPicker({ fileSystem, launchImageLibrary }).pickVideo()).release()
+  assert.equal(fileSystem.unlink.mock.callCount(), 0)
+})
+
 test('the image picker\'s error value becomes a UserError', async () => {
   await assert.rejects(createMediaPicker({ launchImageLibrary: async () => ({ errorCode: 'others' }) }).pickVideo(), { name: 'UserError' })
 })
