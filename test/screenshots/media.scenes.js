@@ -61,6 +61,10 @@ export async function exportFile ({ phone, capture }) {
 
   await phone.navigate(paths.export({ sessionId: session.id, kind: 'edit', id: 'missing' }))
   await capture('media-export-missing')
+
+  await phone.evaluate(({ services }, id) => services.library.updateSession(id, draft => { draft.durationMs = 0 }), session.id)
+  await phone.navigate(paths.export(getOriginalAsset(session)))
+  await capture('media-export-no-audio')
 }
 
 export async function setUpCamera ({ phone, capture }) {
@@ -84,7 +88,7 @@ export async function filmSet ({ phone, capture }) {
   await phone.page.getByRole('switch', { name: 'Film the set' }).click()
   await waitForText(phone, 'Signal good')
   await phone.pressButton('Start recording')
-  await waitForText(phone, /^Filming$/)
+  await waitForText(phone, /^Filming(, keep open)?$/)
   await phone.page.waitForTimeout(6000)
   await capture('media-filming')
   await controlCamera(phone, 'setInBackground', true)
