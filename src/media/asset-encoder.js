@@ -74,6 +74,7 @@ export function createAssetEncoder ({ transcoder, titleRenderer, mediaStore, tem
 
   /** Nothing appears at `outputPath` until the file is complete. */
   async function exportAsset ({ asset, format, outputPath, signal, onProgress }) {
+    if (getRecord(asset).durationMs === 0) throw new UserError('This session holds no audio, so there is nothing to export.', { code: 'no-audio' })
     const { requiredBytes, videoPlan } = await planExport({ asset, format })
     await assertFreeSpace({ mediaStore, sizeBytes: requiredBytes })
 

@@ -16,10 +16,12 @@ export function ExportPage ({ session }) {
   const asset = useMemo(() => ({ sessionId: session.id, kind, id }), [session.id, kind, id])
   const record = findAssetRecord(session, asset)
 
-  if (record) return <ExportForm key={id} asset={asset} record={record} />
+  if (record?.durationMs > 0) return <ExportForm key={id} asset={asset} record={record} />
+
+  const message = record ? 'This session holds no audio.' : 'This version has been deleted. Choose another one from the session.'
   return (
     <Page title='Export'>
-      <EmptyState icon={FileX} title='Nothing to export' message='This version has been deleted. Choose another one from the session.'>
+      <EmptyState icon={FileX} title='Nothing to export' message={message}>
         <Button variant='primary' label='Open the session' onPress={() => navigate(paths.session(session.id), { replace: true })} />
       </EmptyState>
     </Page>

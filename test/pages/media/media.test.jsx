@@ -76,6 +76,12 @@ describe('export', () => {
     expect(app.getPath()).toBe(paths.storage)
   })
 
+  test('a Session with no audio has nothing to export', async () => {
+    const app = await renderApp()
+    await app.navigate(paths.export(getOriginalAsset(await app.addSession({ frameCount: 0, durationMs: 0 }))))
+    expect(screen.getByText('This session holds no audio.')).toBeTruthy()
+  })
+
   test('a deleted Edit has nothing to export', async () => {
     const app = await renderApp()
     await app.navigate(paths.export({ sessionId: (await app.addSession()).id, kind: 'edit', id: 'missing' }))
@@ -121,6 +127,23 @@ describe('filming', () => {
     await act(() => app.services.recorder.stop())
     const [session] = Object.values(app.services.library.getSessionsById())
     expect([session.state, Math.round(session.durationMs / 1000)]).toEqual(['saved', 2])
+  })
+
+  test('after an unplug and Continue, both parts have a video', async () => {
+    const app = await enableFilming('granted')
+    await app.advanceClock(2000)
+    await pressButton('Start recording')
+    await app.advanceClock(1000)
+    await act(async () => app.devices.audioInput.unplug())
+    await app.advanceClock(1000)
+    await act(async () => app.devices.audioInput.plug())
+    await app.advanceClock(2000)
+    await pressButton('Continue')
+    await app.advanceClock(2000)
+    await act(() => app.services.recorder.stop())
+
+    const listVideoPaths = () => Object.values(app.services.library.getSessionsById()).map(session => session.videoPath)
+    await waitFor(() => expect(listVideoPaths()).toEqual([expect.any(String), expect.any(String)]))
   })
 })
 

@@ -58,6 +58,14 @@ test('the chapters of an Edit follow its cuts', async t => {
   assert.deepEqual(await readMetadata(media, await media.exportToFile(edit, 'aac')), { title: 'Set', chapters: [[0, 'Artist - One'], [2, 'Artist - Two']] })
 })
 
+for (const format of ['wav', 'aac', 'video']) {
+  test(`a Session with no audio is refused as ${format}`, async t => {
+    const media = await launchMedia(t)
+    const asset = getOriginalAsset(await addToneSession(media, { durationMs: 0 }))
+    await assert.rejects(media.exportToFile(asset, format), { name: 'UserError', code: 'no-audio' })
+  })
+}
+
 const AWKWARD_TITLES = [
   ['../A/B "live" \'27', '../A/B "live" \'27', 'A-B live \'27.m4a'],
   ['-y -i x; $(a) #1 = 100%', '-y -i x; $(a) #1 = 100%', 'y -i x; $(a) 1 = 100.m4a'],
