@@ -23,7 +23,8 @@ export function createLibrary ({ store, storage, mediaStore, tasks, accountDirec
     const records = Object.values(await storage.getMany(keys)).map(parseRecord).filter(isSessionRecord)
     const sessions = records.filter(record => !record.isDeleted)
     store.dispatch(libraryLoaded({
-      sessions: Object.fromEntries(sessions.map(session => [session.id, session])),
+      // Immer skips a frozen record. Otherwise it would walk every track and waveform of the library at launch.
+      sessions: Object.fromEntries(sessions.map(session => [session.id, Object.freeze(session)])),
       unreadableCount: keys.length - records.length
     }))
     for (const record of records.filter(record => record.isDeleted)) await removeDeletedSession(record)

@@ -24,6 +24,9 @@ import { paths } from '#app/paths.js'
 import { selectFinishedSessions, selectUnreadableCount } from '#app/store/library-slice.js'
 import { PAGE_MARGIN, SPACE } from '#app/styles/tokens.js'
 
+// About one row beyond each edge. Every drawn row is rendered again at each letter of a search.
+const DRAW_DISTANCE = 100
+
 const getSessionId = session => session.id
 
 export function LibraryPage () {
@@ -91,6 +94,7 @@ function SessionList ({ sessions }) {
         onScroll={() => libraryView.set({ query, firstVisibleIndex: list.current.getFirstVisibleIndex() })}
         renderItem={renderRow}
         keyExtractor={getSessionId}
+        drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps='handled'
         keyboardDismissMode='on-drag'
         maintainVisibleContentPosition={{ disabled: true }}

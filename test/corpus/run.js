@@ -13,4 +13,4 @@ if (!corpusDirectory || !fs.existsSync(path.join(corpusDirectory, 'manifest.json
 const testDirectory = fileURLToPath(new URL('.', import.meta.url))
 const testFiles = fs.readdirSync(testDirectory).filter(file => file.endsWith('.test.js')).map(file => path.join(testDirectory, file))
 const env = { ...process.env, BOOTHTAPE_CORPUS: path.resolve(corpusDirectory) }
-process.exit(spawnSync(process.execPath, ['--test', ...testFiles], { stdio: 'inherit', env }).status ?? 1)
+process.exit(spawnSync(process.execPath, ['--test', '--test-reporter=spec', ...testFiles], { stdio: 'inherit', env }).status ?? 1)
