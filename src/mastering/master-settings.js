@@ -4,8 +4,8 @@ export const TARGET_LUFS = { minimum: -16, maximum: -6, step: 0.5, initial: -9 }
 export const CEILING_DB = { minimum: -3, maximum: -0.1, step: 0.1, initial: -1 }
 export const MAX_GAIN_DB = 24
 
-// True-peak meters differ in their filters. With this margin, ffmpeg's reads under the ceiling even on white noise.
-const CEILING_MARGIN_DB = 0.3
+// True-peak meters differ in their filters. On minutes of limited noise, ffmpeg's reads 0.3 dB above ours.
+const CEILING_MARGIN_DB = 0.4
 const MIN_DURATION_MS = 1000
 
 /** The level at which the limiter works. */

@@ -80,6 +80,14 @@ for (const [name, getSample] of Object.entries({
   })
 }
 
+// The largest difference between the two meters grows with the duration, so a short render must keep headroom.
+test('limited clipped noise stays 0.1 dB under the ceiling', async t => {
+  const getRandomSample = createNoise()
+  const bytes = synthesizeFrames(15, (time, channel) => channel === 0 ? 3 * getRandomSample() : 0)
+  const { measured } = await masterBytes(t, bytes, { targetLufs: -6, ceilingDb: -3 })
+  assert.ok(measured.truePeakDb <= -3.1, `true peak is ${measured.truePeakDb} dBTP`)
+})
+
 for (const frequencyHz of [30, 50, 61]) {
   test(`a ${frequencyHz} Hz sine limited by 6 dB has under 1% THD`, async () => {
     const { left } = await limitBytes(synthesizeSine({ durationSeconds: 3, frequencyHz, amplitude: 0.5 }), { gainDb: 6, thresholdDb: -6.02 })
