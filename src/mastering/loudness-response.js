@@ -2,7 +2,7 @@ import { convertDbToGain } from '#app/audio/decibels.js'
 import { BLOCKS_PER_INTERVAL, ENERGY, RECORD_LENGTH, countBlocks } from '#app/audio/level-records.js'
 import { INTERVALS_PER_MOMENTARY_WINDOW, createLoudnessHistogram } from '#app/audio/loudness.js'
 import { throwIfCancelled } from '#app/common/errors.js'
-import { WINDOW_BLOCKS, readLimiterWindow } from './limiter-windows.js'
+import { WINDOW_BLOCKS, createSequentialBlockReader, readLimiterWindow } from './limiter-windows.js'
 import { countGraphPoints } from './loudness-graph.js'
 import { CEILING_DB, MAX_GAIN_DB, getThresholdDb } from './master-settings.js'
 
@@ -30,6 +30,7 @@ export async function measureLoudnessResponse ({ analysis, signal, onProgress })
   const histograms = Array.from({ length: driveCount }, createLoudnessHistogram)
   const points = Array.from({ length: countGraphPoints(analysis.frameCount) }, () => ({ energySums: new Float64Array(driveCount), blockCount: 0 }))
   const sumLimitedEnergies = createEnergyLimiter({ firstDriveDb, driveCount, stepBlocks })
+  const blockReader = createSequentialBlockReader(analysis)
   const gateSteps = []
 
   function addStep (energySums, point) {
@@ -46,7 +47,7 @@ export async function measureLoudnessResponse ({ analysis, signal, onProgress })
   for (let startBlock = 0; startBlock < blockCount; startBlock += WINDOW_BLOCKS) {
     throwIfCancelled(signal)
     const endBlock = Math.min(blockCount, startBlock + WINDOW_BLOCKS)
-    const limiterWindow = await readLimiterWindow({ analysis, startBlock, endBlock })
+    const limiterWindow = await readLimiterWindow({ analysis: blockReader, startBlock, endBlock })
     for (let block = startBlock; block < endBlock; block += stepBlocks) {
       addStep(sumLimitedEnergies(limiterWindow, block - startBlock), points[Math.floor(block * points.length / blockCount)])
     }
