@@ -2,7 +2,7 @@ import { convertFramesToMs } from '#app/audio/format.js'
 import { openWavSource } from '#app/audio/wav-file.js'
 import { UserError } from '#app/common/errors.js'
 import { assertFreeSpace } from '#app/files/free-space.js'
-import { MAX_IMPORT_HOURS, MAX_IMPORT_MS, countDecodeErrors, createDecodeArgs, parsePeakDb } from './import-commands.js'
+import { MAX_IMPORT_HOURS, MAX_IMPORT_MS, countDecodeErrors, createDecodeArgs, hasNanSamples, parsePeakDb } from './import-commands.js'
 import { createDamagedFileError } from './inspect-media.js'
 import { scaleProgress, trackOutputTime } from './progress.js'
 import { TranscoderError } from './transcoder.js'
@@ -43,7 +43,7 @@ export async function decodeImport ({ transcoder, mediaStore, media, audioPath, 
   const durationMs = convertFramesToMs(frameCount)
   const peakDb = parsePeakDb(log)
   const isIncomplete = media.durationMs - durationMs > (MAX_SHORTFALL_MS_BY_CONTAINER[media.container] ?? Infinity)
-  if (isIncomplete || peakDb === Infinity) throw createDamagedFileError()
+  if (isIncomplete || peakDb === Infinity || hasNanSamples(log)) throw createDamagedFileError()
   if (frameCount === 0) throw new UserError('This file holds no sound. Choose another file.', { code: 'no-audio' })
   assertImportDuration(durationMs)
 

@@ -20,7 +20,7 @@ export function createDecodeArgs ({ media, gainDb = 0, outputPath }) {
     filters.push(
       `aresample=osr=${SAMPLE_RATE}:osf=flt`,
       ...(gainDb === 0 ? [] : [`volume=${gainDb.toFixed(4)}dB`]),
-      'astats=measure_perchannel=none:measure_overall=Peak_level'
+      'astats=measure_perchannel=none:measure_overall=Peak_level+Number_of_NaNs'
     )
   }
   return [
@@ -37,6 +37,11 @@ export function createDecodeArgs ({ media, gainDb = 0, outputPath }) {
 export function parsePeakDb (log) {
   const peaks = [...log.matchAll(/Peak level dB: (inf|-?\d+\.\d+)/g)].map(([, value]) => value === 'inf' ? Infinity : Number(value))
   return Math.max(-Infinity, ...peaks)
+}
+
+/** Whether the log of a decode command reports samples that are not numbers. They would be written at full scale. */
+export function hasNanSamples (log) {
+  return [...log.matchAll(/Number of NaNs: ([\d.]+)/g)].some(([, count]) => Number(count) > 0)
 }
 
 /** FFmpeg skips a packet that it cannot decode and still exits with 0. The wording depends on its version. */

@@ -77,14 +77,16 @@ test('an AAC file with a few corrupt packets is imported with a note', async t =
   assert.ok((await media.importPath(filePath)).importNotes.includes('Parts of the file are damaged and were skipped.'))
 })
 
-test('infinite float samples are refused as damaged', async t => {
-  const media = await launchMedia(t)
-  const filePath = await media.createFile('set.wav', [...createSignalInput([createSine(440)]), '-c:a', 'pcm_f32le'])
-  const bytes = fs.readFileSync(filePath)
-  bytes.writeFloatLE(Infinity, bytes.length - 400)
-  fs.writeFileSync(filePath, bytes)
-  await assertRefused(media, filePath, /damaged or incomplete/)
-})
+for (const sample of [Infinity, NaN]) {
+  test(`a float sample of ${sample} is refused as damaged`, async t => {
+    const media = await launchMedia(t)
+    const filePath = await media.createFile('set.wav', [...createSignalInput([createSine(440)]), '-c:a', 'pcm_f32le'])
+    const bytes = fs.readFileSync(filePath)
+    bytes.writeFloatLE(sample, bytes.length - 400)
+    fs.writeFileSync(filePath, bytes)
+    await assertRefused(media, filePath, /damaged or incomplete/)
+  })
+}
 
 test('more than 12 hours is refused', async t => {
   const media = await launchMedia(t)
