@@ -4,6 +4,7 @@ import FlashMessage from 'react-native-flash-message'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Banner } from '#app/components/common/banner.jsx'
 import { useServices } from '#app/hooks/use-services.js'
+import { DARK_THEME, ThemeContext } from '#app/styles/theme.js'
 import { PAGE_MARGIN, SPACE } from '#app/styles/tokens.js'
 
 const MIN_DURATION_MS = 3000
@@ -33,11 +34,12 @@ export function NoticeHost () {
   return <FlashMessage ref={flashMessage} position='top' autoHide={false} canRegisterAsDefault={false} MessageComponent={NoticeMessage} />
 }
 
+/** Always dark, so that it stands out from a light page and does not light up a booth. */
 function NoticeMessage ({ message: { tone, message, dismiss } }) {
   const insets = useSafeAreaInsets()
   return (
     <Pressable onPress={dismiss} style={{ marginTop: insets.top + SPACE.sm, marginHorizontal: PAGE_MARGIN }}>
-      <Banner tone={tone} message={message} />
+      <ThemeContext value={DARK_THEME}><Banner tone={tone} message={message} /></ThemeContext>
     </Pressable>
   )
 }
