@@ -30,7 +30,7 @@ test.each([0, 14_400])('every page opens for a recovered Session of %i frames wi
     [paths.mastering(sessionId), 'Too short to master'],
     [paths.clipMaker(sessionId, 0), 'Too short to clip'],
     [paths.tracklist(sessionId), 'No tracks yet'],
-    [paths.export(asset), 'Share'],
+    [paths.export(asset), frameCount === 0 ? 'Nothing to export' : 'Share'],
     [paths.publish(sessionId), 'Choose where to publish.']
   ]) {
     await app.navigate(path)
