@@ -13,7 +13,7 @@ export function createSignInPrompt ({ systemBrowser }) {
   const request = createObservable(null)
   let pending = null
 
-  function settle (error, redirectUrl) {
+  function settleRequest (error, redirectUrl) {
     if (!pending) return
     const { resolve, reject, unsubscribe } = pending
     pending = null
@@ -23,11 +23,11 @@ export function createSignInPrompt ({ systemBrowser }) {
     else resolve(redirectUrl)
   }
 
-  const cancel = () => settle(new CancelledError())
+  const cancel = () => settleRequest(new CancelledError())
 
   /** A web view can report one redirect twice, so only the first call has an effect. */
   function handleUrl (url) {
-    if (isRedirectUrl(url)) settle(null, url)
+    if (isRedirectUrl(url)) settleRequest(null, url)
   }
 
   /** Resolves to the redirect URL, or rejects with CancelledError when the user closes the page. */
@@ -37,7 +37,7 @@ export function createSignInPrompt ({ systemBrowser }) {
       pending = { resolve, reject, unsubscribe: systemBrowser.subscribe(handleUrl) }
       request.set({ serviceId, title, browser, url })
       // The system's error message repeats the URL, so it is not kept as the cause.
-      if (browser === 'system') systemBrowser.open(url).catch(() => settle(new UserError('No browser could be opened. Install one and try again.')))
+      if (browser === 'system') systemBrowser.open(url).catch(() => settleRequest(new UserError('No browser could be opened. Install one and try again.')))
     })
   }
 

@@ -9,7 +9,7 @@ const setOnline = (phone, isOnline) => phone.evaluate(({ devices }, isOnline) =>
 const setOutcome = (phone, outcome) => phone.evaluate(({ devices }, outcome) => devices.billing.outcome.set(outcome), outcome)
 const setTrialDay = (phone, day) => phone.evaluate(({ devices }, day) => devices.setTrialDay(day), day)
 
-export async function signIn ({ phone, capture }) {
+export async function showSignIn ({ phone, capture }) {
   const email = `dj-${createId().slice(0, 4)}@example.com`
   const emailField = phone.page.getByRole('textbox', { name: 'E-mail' })
   await emailField.waitFor()
@@ -43,7 +43,7 @@ export async function signIn ({ phone, capture }) {
   await capture('sign-in-void-code')
 }
 
-export async function purchase ({ phone, capture }) {
+export async function showPurchase ({ phone, capture }) {
   await phone.signIn()
   await setOutcome(phone, 'unreachable')
   await phone.navigate(paths.purchase)
@@ -81,7 +81,7 @@ export async function purchase ({ phone, capture }) {
   await capture('purchase-unlocked')
 }
 
-export async function privacyAndDeletion ({ phone, capture }) {
+export async function showPrivacyAndDeletion ({ phone, capture }) {
   await phone.signIn()
   await phone.navigate(paths.privacy)
   await capture('privacy')

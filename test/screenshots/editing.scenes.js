@@ -10,7 +10,7 @@ async function typeEdge (phone, label, text) {
 
 const waitForWaveform = phone => phone.page.getByText('Reading the waveform…').waitFor({ state: 'hidden' })
 
-export async function editor ({ phone, capture }) {
+export async function showEditor ({ phone, capture }) {
   await phone.signIn()
   const session = await phone.addSession({ audioMs: 270000, marks: MARKS, state: 'interrupted' })
   await phone.addSession({ audioMs: 90000, seed: 2, title: 'Basement closing set, the second half after the power cut (Подвал)', createdAt: session.createdAt + 300000 })
@@ -57,7 +57,7 @@ export async function editor ({ phone, capture }) {
   await capture('editor-deleted')
 }
 
-export async function clips ({ phone, capture }) {
+export async function showClips ({ phone, capture }) {
   await phone.signIn()
   const session = await phone.addSession({ audioMs: 270000, marks: MARKS })
   await phone.navigate(paths.clipMaker(session.id, MARKS[0].atMs))

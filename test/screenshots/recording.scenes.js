@@ -23,7 +23,7 @@ function skipAhead (phone, durationMs) {
   }, durationMs)
 }
 
-export async function recordSetup ({ phone, capture }) {
+export async function showRecordSetup ({ phone, capture }) {
   await openRecordSetup(phone)
   await capture('record-setup')
   await phone.pressButton('Test')
@@ -34,7 +34,7 @@ export async function recordSetup ({ phone, capture }) {
   await capture('record-setup-tested-clipping')
 }
 
-export async function recordSetupBlocked ({ phone, capture }) {
+export async function showRecordSetupBlocked ({ phone, capture }) {
   await openRecordSetup(phone)
   for (const [name, changes, text] of [
     ['no-signal', { signal: 'silent' }, 'Play a track and raise'],
@@ -52,7 +52,7 @@ export async function recordSetupBlocked ({ phone, capture }) {
   await capture('record-setup-no-mixer')
 }
 
-export async function recording ({ phone, capture }) {
+export async function showRecording ({ phone, capture }) {
   await openRecordSetup(phone)
   await phone.pressButton('Start recording')
   await waitForText(phone, 'Hold to stop')
@@ -79,7 +79,7 @@ export async function recording ({ phone, capture }) {
   await capture('recording-interrupted-session')
 }
 
-export async function routingCheck ({ phone, capture }) {
+export async function showRoutingCheck ({ phone, capture }) {
   await openRecordSetup(phone)
   await plugMixer(phone, MIXER_LAYOUTS.xone96)
   await phone.pressButton('Check routing')
@@ -102,7 +102,7 @@ export async function routingCheck ({ phone, capture }) {
   await capture('routing-check-passed')
 }
 
-export async function guides ({ phone, capture }) {
+export async function showGuides ({ phone, capture }) {
   await phone.signIn()
   await phone.navigate(paths.guide('xone-24c'))
   await capture('guide-usb')
