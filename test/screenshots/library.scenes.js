@@ -68,3 +68,28 @@ export async function showSettings ({ phone, capture }) {
   await phone.navigate(paths.licences)
   await capture('licences')
 }
+
+export async function showFailures ({ phone, capture }) {
+  await phone.signIn()
+  const damagedSession = await phone.addSession({ audioMs: 20000 })
+  await phone.evaluate(({ services }, id) => services.storage.setItem(`session/${id}`, '{'), damagedSession.id)
+  await phone.relaunch()
+  await phone.page.getByText('Interrupted').waitFor()
+  await capture('library-unreadable-record')
+
+  // A Mark that is null makes Session Detail throw while it renders.
+  const brokenSession = await phone.addSession({ audioMs: 2000, marks: [null] })
+  await phone.navigate(paths.session(brokenSession.id))
+  await phone.page.getByText('Something went wrong').waitFor()
+  await capture('render-error')
+
+  await phone.evaluate(async ({ devices, application }) => {
+    await application.stop()
+    devices.deviceStorage.getAllKeys = () => new Promise((resolve, reject) => { window.failLaunch = reject })
+    application.retryAccount()
+  })
+  await capture('launch-loading')
+  await phone.page.evaluate(() => window.failLaunch(new Error('injected failure in getAllKeys')))
+  await phone.page.getByText('Library did not open').waitFor()
+  await capture('launch-failed')
+}
